@@ -1,0 +1,7 @@
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  env: {es2022: true, node: true},
+  ignorePatterns: ['dist/', 'build/', 'test-results/', 'playwright-report/'],
+  rules: {'react/react-in-jsx-scope': 'off'},
+};

@@ -1,0 +1,94 @@
+import {countGraphemes} from 'unicode-segmenter/grapheme';
+import {z} from 'zod';
+import type {Localised} from './language';
+import {problem} from './problems';
+
+interface Range {
+  min: number;
+  max: number;
+}
+
+const CONTROLS = /[\p{Cc}\p{Cs}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u;
+const VISIBLE = /[^\p{Z}\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+const GROUPED_THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+// The longest emoji takes 15 code units; more is a pile of combining marks.
+const MAX_UNITS_PER_CHARACTER = 16;
+
+const cleaned = <Schema extends z.ZodType>(
+  clean: (text: string) => unknown,
+  schema: Schema,
+) =>
+  z.preprocess(
+    value => (typeof value === 'string' ? clean(value) : value),
+    schema,
+  );
+
+function readNumber(typed: string): number | string {
+  // A Japanese keyboard gives 、 and 。 for the comma and full stop keys.
+  const text = typed
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/、/g, ',')
+    .replace(/。/g, '.');
+  const plain = GROUPED_THOUSANDS.test(text)
+    ? text.replace(/,/g, '')
+    : text.replace(',', '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : typed;
+}
+
+/** A number, or one as people type it: "６５．４", "65,4", "8,000". */
+export function typedNumber(
+  {min, max}: Range,
+  decimals: number,
+  wording: Localised,
+) {
+  const error = problem(wording);
+  return cleaned(
+    readNumber,
+    z
+      .number(error)
+      .min(min, error)
+      .max(max, error)
+      .refine(value => Number(value.toFixed(decimals)) === value, error),
+  );
+}
+
+/** Drops the case, width, spaces and dashes that a person may type a code with. */
+export const normaliseCode = (typed: string): string =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}ー−]/gu, '')
+    .toUpperCase();
+
+export function typedCode(pattern: RegExp, wording: Localised) {
+  const error = problem(wording);
+  return cleaned(normaliseCode, z.string(error).regex(pattern, error));
+}
+
+/** One visible line, its length counted as a person counts characters. */
+export function typedName({min, max}: Range, wording: Localised) {
+  const error = problem(wording);
+  return z
+    .string(error)
+    .trim()
+    .max(max * MAX_UNITS_PER_CHARACTER, {error, abort: true})
+    .refine(name => {
+      const length = countGraphemes(name);
+      return length >= min && length <= max;
+    }, error)
+    .refine(
+      name => VISIBLE.test(name) && !CONTROLS.test(name),
+      problem({
+        ja: '改行や見えない文字は使えません。見える文字で入力してください。',
+        en: 'Use visible characters, with no line breaks or control characters.',
+      }),
+    );
+}
+
+/** A field that may be missing, null or left blank. */
+export const skippable = <Schema extends z.ZodType>(schema: Schema) =>
+  cleaned(text => text.trim() || null, schema.nullable()).optional();
+
+/** What searches compare, so that width and case make no difference. */
+export const searchKey = (text: string): string =>
+  text.normalize('NFKC').trim().toLowerCase();

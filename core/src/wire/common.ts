@@ -1,0 +1,29 @@
+import {z} from 'zod';
+import {problem} from '../problems';
+
+const dayError = problem({
+  ja: '日付は YYYY-MM-DD の形で、実在する日を指定してください。',
+  en: 'Give a real date as YYYY-MM-DD.',
+});
+export const daySchema = z.iso.date(dayError).regex(/^(19|2\d)/, dayError);
+
+const monthError = problem({
+  ja: '月は YYYY-MM の形で指定してください。',
+  en: 'Give the month as YYYY-MM.',
+});
+export const monthSchema = z
+  .string(monthError)
+  .regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, monthError);
+
+export const timestampSchema = z.iso.datetime({offset: true});
+
+export const toTimestamp = (instant: number): string =>
+  new Date(instant).toISOString();
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+/** Random and secret: whoever repeats it soon after gets the same account. */
+export const requestIdSchema = z.string().regex(/^[\w-]{16,128}$/);
+
+export const refusalSchema = z.object({code: z.string(), message: z.string()});
+export type RefusalBody = z.infer<typeof refusalSchema>;

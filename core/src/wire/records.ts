@@ -1,0 +1,66 @@
+import {z} from 'zod';
+import {MAX_BATCH_RECORDS, WEIGHT_KG} from '../limits';
+import {problem} from '../problems';
+import {typedNumber} from '../typedInput';
+import {daySchema, refusalSchema, timestampSchema} from './common';
+
+export const weightKgSchema = typedNumber(WEIGHT_KG, 1, {
+  ja: `体重は ${WEIGHT_KG.min}–${WEIGHT_KG.max} kg の範囲で、小数第1位まで入力してください。`,
+  en: `Enter a weight of ${WEIGHT_KG.min}–${WEIGHT_KG.max} kg, with at most one decimal.`,
+});
+
+const stepsError = problem({
+  ja: '歩数は0以上の整数で指定してください。',
+  en: 'Steps must be a whole number from 0 up.',
+});
+
+export const stepUploadSchema = z.object({
+  steps: z
+    .number(stepsError)
+    .min(0, stepsError)
+    .refine(Number.isInteger, stepsError),
+  startsAt: timestampSchema.optional(),
+  endsAt: timestampSchema.optional(),
+});
+
+/** Each day is checked apart, so that a bad one holds back no other. */
+export const batchUploadSchema = z.object({
+  records: z.array(z.looseObject({date: z.string().max(32)})).max(
+    MAX_BATCH_RECORDS,
+    problem({
+      ja: `一度に送れるのは${MAX_BATCH_RECORDS}日分までです。`,
+      en: `Send at most ${MAX_BATCH_RECORDS} days at a time.`,
+    }),
+  ),
+});
+
+export const weightUploadSchema = z.object({
+  weightKg: weightKgSchema,
+  /** Rises with each edit of a day; the server ignores one that comes late. */
+  editOrder: z.int().min(0).optional(),
+});
+
+export const dailyRecordSchema = z.object({
+  date: daySchema,
+  /** What counts: the staff's correction if there is one, else `uploadedSteps`. */
+  steps: z.int(),
+  uploadedSteps: z.int(),
+  correction: z.object({steps: z.int(), reason: z.string()}).nullable(),
+  distanceKm: z.number(),
+  kcal: z.int(),
+  savingsYen: z.int(),
+  weightKg: z.number().nullable(),
+  weightEditOrder: z.int().nullable(),
+  source: z.enum(['health', 'manual-weight-only']),
+  startsAt: timestampSchema.nullable(),
+  endsAt: timestampSchema.nullable(),
+  updatedAt: timestampSchema,
+  syncState: z.literal('synced'),
+});
+export type DailyRecord = z.infer<typeof dailyRecordSchema>;
+
+export const historySchema = z.object({records: z.array(dailyRecordSchema)});
+
+export const batchResultSchema = historySchema.extend({
+  refused: z.array(refusalSchema.extend({date: z.string()})),
+});

@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {MAX_DAILY_STEPS} from '../limits';
+import {daySchema} from './common';
+
+export const TOUR_STOP_COUNT = 47;
+export const TOUR_TOTAL_KM = 4700;
+
+export const photoCreditSchema = z.object({
+  author: z.string(),
+  licence: z.string(),
+  licenceUrl: z.string().nullable(),
+  sourceUrl: z.string().nullable(),
+});
+export type PhotoCredit = z.infer<typeof photoCreditSchema>;
+
+/** Texts are in the request's language. Every stored photo has been resized. */
+export const tourStopSchema = z.object({
+  order: z.int(),
+  prefectureName: z.string(),
+  /** A path on this server that needs no token. */
+  photoUrl: z.string().nullable(),
+  photoCredit: photoCreditSchema.nullable(),
+  caption: z.string(),
+  cumulativeKm: z.number(),
+});
+export type TourStop = z.infer<typeof tourStopSchema>;
+
+/** Naming the lap makes a repeated start change nothing. */
+export const tourStartSchema = z.object({
+  lap: z.int().min(1).max(10_000),
+  date: daySchema,
+  stepsBefore: z.int().min(0).max(MAX_DAILY_STEPS).default(0),
+});
+export type TourStart = z.infer<typeof tourStartSchema>;

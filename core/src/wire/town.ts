@@ -1,0 +1,21 @@
+import {z} from 'zod';
+import {daySchema} from './common';
+
+export const configSchema = z.object({
+  savingsYenPerStep: z.number(),
+  /** Oldest first. */
+  savingsRates: z.array(z.object({from: daySchema, yenPerStep: z.number()})),
+  timeZone: z.string(),
+  municipalityName: z.string(),
+  contact: z.string(),
+  /** Empty where the town has written none: the app then shows its default. */
+  privacyNotice: z.object({ja: z.string(), en: z.string()}),
+});
+export type Config = z.infer<typeof configSchema>;
+
+export const areaSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  sortOrder: z.int(),
+});
+export type Area = z.infer<typeof areaSchema>;

@@ -1,0 +1,4 @@
+module.exports = {
+  projects: ['<rootDir>/server', '<rootDir>/app'],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,38 @@
+import type {Day, Sex} from '@village-walk/core';
+import type {Generated, Selectable} from 'kysely';
+import type {Flag, Instant} from '../db/columns';
+
+export interface AccountTables {
+  areas: {id: string; name: string; sortOrder: number};
+  groups: {id: string; name: string; nameKey: string; joinCode: string};
+  walkers: {
+    /** Never leaves the server. */
+    id: Generated<number>;
+    /** The uuid that the walker and staff know. */
+    userId: string;
+    /** What other walkers see in a ranking. */
+    entityId: string;
+    supportNumber: string;
+    tokenHash: string;
+    nickname: string;
+    /** `searchKey(nickname)`. */
+    nicknameKey: string;
+    nicknameWasReset: Generated<Flag>;
+    birthYear: number;
+    sex: Sex;
+    heightCm: number;
+    areaId: string | null;
+    groupId: string | null;
+    showInRanking: Flag;
+    excludedFromRankings: Generated<Flag>;
+    dailyGoal: number;
+    tourStartDate: Day | null;
+    tourLap: Generated<number>;
+    tourStepsBefore: Generated<number>;
+    /** Made by `seed` or `demo`. */
+    synthetic: Generated<Flag>;
+    createdAt: Instant;
+  };
+}
+
+export type Walker = Selectable<AccountTables['walkers']>;

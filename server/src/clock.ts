@@ -1,0 +1,16 @@
+import {tzOffset} from '@date-fns/tz';
+import {type Day, toTimestamp} from '@village-walk/core';
+import {millisecondsInMinute} from 'date-fns/constants';
+
+/** The municipality's time. */
+export function createClock(timeZone: string, now: () => number = Date.now) {
+  /** `YYYY-MM-DDTHH:mm`. */
+  const wallTime = (instant: number) =>
+    toTimestamp(
+      instant + tzOffset(timeZone, new Date(instant)) * millisecondsInMinute,
+    ).slice(0, 16);
+  const dayOf = (instant: number): Day => wallTime(instant).slice(0, 10);
+  return {timeZone, now, wallTime, dayOf, today: () => dayOf(now())};
+}
+
+export type Clock = ReturnType<typeof createClock>;

@@ -1,0 +1,17 @@
+import {type Dialect, PostgresDialect} from 'kysely';
+import {Pool, types} from 'pg';
+
+// Counts, sums and instants all fit a double, and SQLite returns them as one.
+types.setTypeParser(types.builtins.INT8, Number);
+types.setTypeParser(types.builtins.NUMERIC, Number);
+
+export function postgresDialect(url: string): Dialect {
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A dropped connection fails its own query; unheard, it would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return new PostgresDialect({pool});
+}

@@ -1,0 +1,31 @@
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {languageOf} from './language';
+import {Refusal} from './refusal';
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(error.statusCode, 'bad_request', {
+      ja: `リクエストを処理できません（${error.message}）`,
+      en: error.message,
+    });
+  }
+  return new Refusal(500, 'server_error', {
+    ja: 'サーバーで問題が起きました。しばらくしてからお試しください。',
+    en: 'The server had a problem. Please try again later.',
+  });
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const refusal = asRefusal(error);
+  if (refusal.status >= 500) {
+    request.log.error(error);
+  }
+  return reply.code(refusal.status).send(refusal.body(languageOf(request)));
+}

@@ -1,0 +1,11 @@
+import type {Context} from '../context';
+
+/** For secrets that people choose: PINs and passwords. */
+export const slowHash = ({workers}: Context, secret: string): Promise<string> =>
+  workers.run(secret, {name: 'hash'});
+
+export const matchesSlowHash = (
+  {workers}: Context,
+  secret: string,
+  hashed: string,
+): Promise<boolean> => workers.run({secret, hashed}, {name: 'matches'});

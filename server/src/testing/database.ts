@@ -1,0 +1,27 @@
+import {randomUUID} from 'node:crypto';
+import {Client} from 'pg';
+import {IN_MEMORY} from '../db/connect';
+
+/** When set, every server test runs on PostgreSQL. */
+export const postgresUrl = process.env.TEST_DATABASE_URL;
+
+async function runOnPostgres(statement) {
+  const client = new Client(postgresUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty database of the engine under test. */
+export async function createTestDatabase() {
+  if (!postgresUrl) {
+    return {location: IN_MEMORY, drop: async () => {}};
+  }
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await runOnPostgres(`create database ${name}`);
+  const url = new URL(postgresUrl);
+  url.pathname = name;
+  return {
+    location: {engine: 'postgres', url: url.href},
+    drop: () => runOnPostgres(`drop database ${name} with (force)`),
+  };
+}
