@@ -1,4 +1,4 @@
-const ESM_ONLY = ['content-disposition', 'cookie', 'uuid'];
+const USES_ESM = ['@fastify/cookie', 'content-disposition', 'cookie', 'uuid'];
 
 module.exports = {
   displayName: 'server',
@@ -16,6 +16,6 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!(.*/node_modules/)?(${ESM_ONLY.join('|')})/)`,
+    `/node_modules/(?!(.*/node_modules/)?(${USES_ESM.join('|')})/)`,
   ],
 };
