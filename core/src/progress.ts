@@ -1,1 +1,93 @@
-export {};
+import {
+  daysBetween,
+  listDays,
+  periodStart,
+  shiftDay,
+  type Day,
+  type Period,
+} from './days';
+import {divideHalfUp} from './metrics';
+
+/** A whole-number figure of each day, such as its steps or its calories. */
+export type DailyFigure = (day: Day) => number;
+
+export interface SpanTotal {
+  first: Day;
+  last: Day;
+  total: number;
+}
+
+export const GOAL_LEVELS = 4;
+
+/** 0 with no steps, 1 to 3 by thirds of the goal, and 4 once it is met. */
+export const goalLevel = (steps: number, goal: number): number =>
+  steps === 0
+    ? 0
+    : Math.min(GOAL_LEVELS, 1 + Math.floor((steps * (GOAL_LEVELS - 1)) / goal));
+
+/** Days in a row at the goal. Today can add to the run but cannot yet end it. */
+export function goalStreak(
+  stepsOn: DailyFigure,
+  goal: number,
+  today: Day,
+): number {
+  let daysBefore = 0;
+  while (stepsOn(shiftDay(today, -daysBefore - 1)) >= goal) {
+    daysBefore++;
+  }
+  return daysBefore + (stepsOn(today) >= goal ? 1 : 0);
+}
+
+const spanTotal = (
+  figureOn: DailyFigure,
+  first: Day,
+  last: Day,
+): SpanTotal => ({
+  first,
+  last,
+  total: listDays(first, last).reduce((sum, day) => sum + figureOn(day), 0),
+});
+
+const daysBeforeHistory = (first: Day, historyStart: Day) =>
+  Math.max(0, daysBetween(first, historyStart));
+
+/** Days before the history began are unknown, not zero, so they lower no average. */
+export function summariseSpan(
+  figureOn: DailyFigure,
+  first: Day,
+  last: Day,
+  historyStart: Day,
+): SpanTotal & {average: number} {
+  const span = spanTotal(figureOn, first, last);
+  const days =
+    daysBetween(first, last) + 1 - daysBeforeHistory(first, historyStart);
+  return {...span, average: days > 0 ? divideHalfUp(span.total, days) : 0};
+}
+
+/**
+ * The period so far beside the same days of the one before. A day is left out
+ * of both where the earlier period lacks it: a shorter month, or a history that
+ * began later. Null when no day is left.
+ */
+export function compareWithPrevious(
+  figureOn: DailyFigure,
+  period: Period,
+  today: Day,
+  historyStart: Day,
+): {current: SpanTotal; previous: SpanTotal; change: number} | null {
+  const start = periodStart(period, today);
+  const previousStart = periodStart(period, today, -1);
+  const firstOffset = daysBeforeHistory(previousStart, historyStart);
+  const lastOffset = Math.min(
+    daysBetween(start, today),
+    daysBetween(previousStart, start) - 1,
+  );
+  if (firstOffset > lastOffset) {
+    return null;
+  }
+  const totalFrom = (day: Day) =>
+    spanTotal(figureOn, shiftDay(day, firstOffset), shiftDay(day, lastOffset));
+  const current = totalFrom(start);
+  const previous = totalFrom(previousStart);
+  return {current, previous, change: current.total - previous.total};
+}

@@ -1,0 +1,32 @@
+import {formats} from './format';
+
+const {ja, en} = formats;
+
+test('numbers are grouped in their whole part only', () => {
+  expect(en.number(1234567)).toBe('1,234,567');
+  expect(en.number(999)).toBe('999');
+  expect(en.km(4700)).toBe('4,700.00 km');
+  expect(en.yen(0.0615)).toBe('¥0.0615');
+  expect(en.kg(60)).toBe('60.0 kg');
+});
+
+test('steps take the unit of the language', () => {
+  expect([en.steps(1), en.steps(5000), ja.steps(5000)]).toEqual([
+    '1 step',
+    '5,000 steps',
+    '5,000歩',
+  ]);
+});
+
+test('days and wall-clock times are shown as written', () => {
+  expect(ja.fullDay('2027-01-10')).toBe('2027年1月10日(日)');
+  expect(en.day('2027-01-10')).toBe('Sun, Jan 10');
+  expect(ja.month('2027-01')).toBe('2027年1月');
+  expect(ja.time('2027-01-10T14:05')).toBe('14:05');
+  expect(en.time('2027-01-10T14:05')).toBe('2:05 PM');
+});
+
+test('a range with equal ends is written once', () => {
+  expect(ja.range('1/4', '1/6')).toBe('1/4〜1/6');
+  expect(ja.range('1/4', '1/4')).toBe('1/4');
+});
