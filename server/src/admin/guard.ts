@@ -1,6 +1,8 @@
+import type {FastifyRequest} from 'fastify';
 import type {Routes} from '../http/feature';
 import {Refusal} from '../http/refusal';
 import {digest} from '../secrets/random';
+import {refuseCrossSite} from './crossSite';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -10,14 +12,18 @@ declare module 'fastify' {
 
 export const SESSION_COOKIE = 'staff_session';
 
+export const sessionTokenHash = ({server, headers}: FastifyRequest): string =>
+  digest(server.parseCookie(headers.cookie ?? '')[SESSION_COOKIE] ?? '');
+
 export const requireStaff: Routes = (api, {db, clock}) => {
   api.decorateRequest('staffUsername', '');
-  api.addHook('onRequest', async request => {
-    const token = api.parseCookie(request.headers.cookie ?? '')[SESSION_COOKIE];
+  api.addHook('onRequest', refuseCrossSite);
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
     const session = await db
       .selectFrom('staffSessions')
       .select('username')
-      .where('tokenHash', '=', digest(token ?? ''))
+      .where('tokenHash', '=', sessionTokenHash(request))
       .where('expiresAt', '>', clock.now())
       .executeTakeFirst();
     if (!session) {

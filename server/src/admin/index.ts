@@ -1,3 +1,4 @@
 import type {Feature} from '../http/feature';
+import {sessionRoutes, signInRoute} from './signInRoutes';
 
-export const admin: Feature = {};
+export const admin: Feature = {open: signInRoute, staff: sessionRoutes};
