@@ -14,6 +14,7 @@ export const DAILY_GOAL = {min: 500, max: 50_000};
 export const GROUP_CODE_LENGTH = 8;
 export const MIN_RANKED_GROUP_MEMBERS = 3;
 export const RANKING_PAGE = {default: 50, max: 200};
+export const RANKING_REFRESH_MINUTES = 15;
 
 export const TRANSFER_CODE_LENGTH = 10;
 export const TRANSFER_PIN_LENGTH = 6;

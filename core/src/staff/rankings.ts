@@ -1,1 +1,38 @@
-export {};
+import {z} from 'zod';
+import {timestampSchema} from '../wire/common';
+import {
+  rankingEntrySchema,
+  rankingQuerySchema,
+  rankingSnapshotSchema,
+} from '../wire/rankings';
+import {listOf, listQuerySchema} from './lists';
+
+/** Names one list. Without `scopeId`, a list within a group or area is empty. */
+export const rankingChoiceSchema = rankingQuerySchema.omit({
+  offset: true,
+  limit: true,
+});
+export type RankingChoice = z.infer<typeof rankingChoiceSchema>;
+
+export const staffRankingQuerySchema = listQuerySchema
+  .omit({q: true})
+  .extend(rankingChoiceSchema.shape);
+
+export const staffRankingSchema = listOf(
+  rankingEntrySchema.extend({id: z.int()}),
+).extend(
+  rankingSnapshotSchema.pick({periodStart: true, computedAt: true}).shape,
+);
+export type StaffRanking = z.infer<typeof staffRankingSchema>;
+
+export const refreshStatusSchema = z.object({
+  /** Null until the first refresh ends. */
+  lastRefresh: z
+    .object({
+      startedAt: timestampSchema,
+      finishedAt: timestampSchema,
+      outcome: z.enum(['succeeded', 'failed']),
+    })
+    .nullable(),
+});
+export type RefreshStatus = z.infer<typeof refreshStatusSchema>;
