@@ -1,9 +1,7 @@
-/**
- * @format
- */
-
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+import {name} from './app.json';
+import {App} from './src/App';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,88 @@
+import {SYNC_WINDOW_DAYS, toTimestamp} from '@village-walk/core';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+import {parseISO} from 'date-fns/parseISO';
+import {Linking} from 'react-native';
+import AppleHealthKit, {type HealthValue} from 'react-native-health';
+import {nothingRead} from './nothingRead';
+import type {DaySpan, HealthService, StepReading} from './types';
+
+const HEALTH_APP_URL = 'x-apple-health://';
+const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
+
+const ask = <Result>(
+  call: (callback: (error: unknown, result: Result) => void) => void,
+) =>
+  new Promise<Result>((resolve, reject) =>
+    call((error, result) => (error ? reject(error) : resolve(result))),
+  );
+
+const isAvailable = () =>
+  ask<boolean>(done => AppleHealthKit.isAvailable(done));
+
+/**
+ * Merged steps from the first edge to the last, in buckets that no edge cuts.
+ * Every zone's midnight is on a quarter hour. HealthKit is asked in minutes, so
+ * an edge inside a minute leaves that minute to the earlier day, on every read.
+ */
+async function readBuckets(edges: number[]) {
+  const size = edges.every(edge => edge % QUARTER_HOUR_MS === 0)
+    ? QUARTER_HOUR_MS
+    : millisecondsInMinute;
+  const query = {
+    startDate: toTimestamp(Math.ceil(Math.min(...edges) / size) * size),
+    endDate: toTimestamp(Math.ceil(Math.max(...edges) / size) * size),
+    period: size / millisecondsInMinute,
+  };
+  const rows = await ask<HealthValue[]>(done =>
+    AppleHealthKit.getDailyStepCountSamples(query, done),
+  );
+  // Offsets come as +0100, which Date.parse is not bound to understand.
+  return rows.map(row => ({
+    startsAt: parseISO(row.startDate).getTime(),
+    steps: row.value,
+  }));
+}
+
+async function readSteps(spans: readonly DaySpan[]): Promise<StepReading> {
+  if (!(await isAvailable())) {
+    return nothingRead('unavailable');
+  }
+  const buckets = await readBuckets(
+    spans.flatMap(span => [span.startsAt, span.endsAt]),
+  );
+  const days = spans.map(span => {
+    const steps = buckets
+      .filter(
+        ({startsAt}) => startsAt >= span.startsAt && startsAt < span.endsAt,
+      )
+      .reduce((sum, bucket) => sum + bucket.steps, 0);
+    return {...span, steps: Math.round(steps)};
+  });
+  return days.some(day => day.steps > 0)
+    ? {access: 'ready', days, complete: true}
+    : nothingRead('noStepsFound');
+}
+
+async function requestPermission() {
+  const read = [AppleHealthKit.Constants.Permissions.StepCount];
+  // A prompt that fails is like one refused: the next read finds no steps.
+  await new Promise(settled =>
+    AppleHealthKit.initHealthKit({permissions: {read, write: []}}, settled),
+  );
+}
+
+async function fix() {
+  // Health lists this app only once it has asked, which a reinstall undoes.
+  await requestPermission();
+  const end = Math.ceil(Date.now() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  const start = end - (SYNC_WINDOW_DAYS - 1) * millisecondsInDay;
+  if ((await readBuckets([start, end])).length === 0) {
+    await Linking.openURL(HEALTH_APP_URL);
+  }
+}
+
+export const healthKit: HealthService = {
+  requestPermission,
+  readSteps: spans => readSteps(spans).catch(() => nothingRead('readFailed')),
+  fix,
+};

@@ -1,0 +1,7 @@
+import type {HealthObstacle, StepReading} from './types';
+
+export const nothingRead = (access: HealthObstacle): StepReading => ({
+  access,
+  days: [],
+  complete: false,
+});
