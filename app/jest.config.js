@@ -1,3 +1,32 @@
+const {transform: serverTransform} = require('../server/jest.config');
+
+const NEEDS_BABEL = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'uuid',
+];
+const SERVER_ESM = ['@fastify/cookie', 'content-disposition', 'cookie'];
+
 module.exports = {
+  displayName: 'app',
   preset: '@react-native/jest-preset',
+  testEnvironment: './src/testing/native/environment.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  moduleNameMapper: {'\\.ttf$': '<rootDir>/src/testing/native/fontAsset.js'},
+  transform: {
+    // Tests start the real server in their own process.
+    [`/(server/src|${SERVER_ESM.join('|')})/.+\\.m?[jt]s$`]:
+      Object.values(serverTransform)[0],
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {configFile: require.resolve('./babel.config')},
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(.*/node_modules/)?(${[
+      ...NEEDS_BABEL,
+      ...SERVER_ESM,
+    ].join('|')})/)`,
+  ],
 };

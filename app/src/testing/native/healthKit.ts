@@ -1,0 +1,77 @@
+import {millisecondsInMinute} from 'date-fns/constants';
+import {format} from 'date-fns/format';
+import {type HealthStore, mergedSteps, prorated} from './healthStore';
+
+const WALL_TIME = "yyyy-MM-dd'T'HH:mm:ss";
+const WITH_MILLISECONDS = /T\d\d:\d\d:\d\d\.\d{3}(Z|[+-]\d\d:?\d\d)$/;
+
+const parseDate = text =>
+  WITH_MILLISECONDS.test(text) ? Date.parse(text) : undefined;
+const formatDate = instant => format(instant, `${WALL_TIME}.SSSxx`);
+
+/** Follows `fetchCumulativeSumStatisticsCollection` in RCTAppleHealthKit+Queries.m. */
+function collectStatistics(store: HealthStore, from, to, size) {
+  // The anchor is rebuilt from the wall clock, without its milliseconds.
+  const anchor = Date.parse(format(from, WALL_TIME));
+  const bucketOf = instant =>
+    anchor + Math.floor((instant - anchor) / size) * size;
+  const samples = store.samples.filter(
+    ({start, end}) => end >= from && start <= to,
+  );
+  // Empty buckets are left out. The one that holds the end date is not.
+  const starts = new Set<number>();
+  for (const sample of samples) {
+    let start = bucketOf(Math.max(sample.start, from));
+    for (; start < sample.end && start <= to; start += size) {
+      starts.add(start);
+    }
+  }
+  const perSource = (start, end) =>
+    ['phone', 'watch']
+      .map(source => ({
+        sourceId: `com.apple.health.${source}`,
+        sourceName: source,
+        quantity: samples
+          .filter(sample => sample.source === source)
+          .reduce((sum, sample) => sum + prorated(sample, start, end), 0),
+      }))
+      .filter(({quantity}) => quantity !== 0);
+  return [...starts]
+    .sort((a, b) => a - b)
+    .map(start => ({
+      value: mergedSteps(samples, start, start + size),
+      startDate: formatDate(start),
+      endDate: formatDate(start + size),
+      metadata: perSource(start, start + size),
+    }));
+}
+
+/** react-native-health's native module. Each method gives its callback's result. */
+export const fakeHealthKit = (store: HealthStore) => ({
+  isAvailable: () => store.availability === 'ready',
+
+  initHealthKit({permissions}) {
+    if (store.availability !== 'ready') {
+      throw new Error('HealthKit data is not available');
+    }
+    if (store.promptsShown === 0 && permissions.read.includes('StepCount')) {
+      store.showPrompt();
+    }
+    return true;
+  },
+
+  getDailyStepCountSamples({startDate, endDate, period = 60, ascending}) {
+    const from = parseDate(startDate);
+    if (from === undefined) {
+      throw new Error('startDate is required in options');
+    }
+    store.queries += 1;
+    if (!store.granted || store.failing) {
+      return [];
+    }
+    const to = parseDate(endDate) ?? Date.now();
+    const size = Math.trunc(period) * millisecondsInMinute;
+    const rows = collectStatistics(store, from, to, size);
+    return ascending ? rows : rows.reverse();
+  },
+});

@@ -1,0 +1,33 @@
+import {nativeError} from './nativeError';
+
+export const createKeychain = () => ({
+  /** By service name. */
+  entries: new Map(),
+  /** Every call fails, as before an iPhone's first unlock. */
+  locked: false,
+});
+
+/** react-native-keychain's native module, after RNKeychainManager.mm. */
+export function fakeKeychain(keychain: ReturnType<typeof createKeychain>) {
+  function entries() {
+    if (keychain.locked) {
+      throw nativeError(
+        'E_INTERACTIVE_MODE_UNAVAILABLE',
+        'User interaction is not allowed.',
+      );
+    }
+    return keychain.entries;
+  }
+  return {
+    getGenericPasswordForOptions: ({service}) =>
+      entries().get(service) ?? false,
+    setGenericPasswordForOptions(options, username, password) {
+      entries().set(options.service, {...options, username, password});
+      return {service: options.service, storage: 'keychain'};
+    },
+    resetGenericPasswordForOptions({service}) {
+      entries().delete(service);
+      return true;
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import {startProcess} from './appProcess';
+import {createStorage} from './asyncStorage';
+import {createHealthStore} from './healthStore';
+import {createKeychain} from './keychain';
+import {NETWORK_CHANGE, networkState} from './netInfo';
+
+export const PLATFORMS = ['ios', 'android'] as const;
+
+/** Sets the zone that `Date` uses. Each test file starts in Asia/Tokyo. */
+export const setTimeZone: (zone: string) => void = globalThis.setTimeZone;
+
+// Every launch shares these: the test's renderer needs the same React, and the
+// others are slow to load and hold nothing of a walker's.
+for (const name of ['react', 'zod', '@village-walk/core']) {
+  const loaded = jest.requireActual(name);
+  jest.doMock(name, () => loaded);
+}
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+/** A phone whose native modules are faked, and whose data outlives the app. */
+export function createPhone(
+  os: (typeof PLATFORMS)[number],
+  serverAddress = 'https://town.invalid',
+) {
+  let running: ReturnType<typeof startProcess> | undefined;
+
+  const phone = {
+    os,
+    health: createHealthStore(),
+    keychain: createKeychain(),
+    storage: createStorage(),
+    online: true,
+    /** The addresses and system pages that the app has opened. */
+    opened: [] as string[],
+    /** The link that starts the app. */
+    launchUrl: null as string | null,
+    /** Awaited around each health, keychain and storage call: delay or kill here. */
+    onNativeCall: (_method: string, _when: 'before' | 'after'): unknown => null,
+
+    /** Starts the app afresh: whatever `load` requires is new and runs on this phone. */
+    launch<App>(load: () => App): App {
+      phone.kill();
+      running = startProcess(phone);
+      const {reactNative} = running;
+      let app;
+      jest.isolateModules(() => {
+        jest.doMock('react-native', () => reactNative);
+        jest.doMock('../../../app.json', () => ({serverAddress}));
+        app = load();
+      });
+      return app;
+    },
+
+    /** The app's native calls never answer again. */
+    kill: () => running?.kill(),
+
+    /** The keychain survives this on iOS alone. */
+    uninstall() {
+      phone.kill();
+      phone.storage.entries.clear();
+      Object.assign(phone.health, {granted: false, promptsShown: 0});
+      if (os === 'android') {
+        phone.keychain.entries.clear();
+      }
+    },
+
+    setOnline(online: boolean) {
+      phone.online = online;
+      running?.events.emit(NETWORK_CHANGE, networkState(phone));
+    },
+
+    setAppState(state: 'active' | 'inactive' | 'background') {
+      running.reactNative.AppState.currentState = state;
+      running.events.emit('change', state);
+    },
+
+    openLink: (url: string) => running.events.emit('url', {url}),
+  };
+  return phone;
+}
+
+export type Phone = ReturnType<typeof createPhone>;
