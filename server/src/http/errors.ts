@@ -2,9 +2,16 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {languageOf} from './language';
 import {Refusal} from './refusal';
 
-function asRefusal(error: FastifyError): Refusal {
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     return error;
+  }
+  if (error.statusCode === 413) {
+    const kilobytes = Math.floor(request.routeOptions.bodyLimit / 1024);
+    return new Refusal(413, 'too_large', {
+      ja: `データが大きすぎます。${kilobytes} KB 以下にしてください。`,
+      en: `The request is too large. Send at most ${kilobytes} KB.`,
+    });
   }
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(error.statusCode, 'bad_request', {
@@ -23,7 +30,7 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const refusal = asRefusal(error);
+  const refusal = asRefusal(error, request);
   if (refusal.status >= 500) {
     request.log.error(error);
   }

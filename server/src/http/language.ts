@@ -1,5 +1,6 @@
 import {type Language, LANGUAGES} from '@village-walk/core';
+import accepts from 'accepts';
 import type {FastifyRequest} from 'fastify';
 
 export const languageOf = (request: FastifyRequest): Language =>
-  request.accepts().languages([...LANGUAGES]) === 'en' ? 'en' : 'ja';
+  accepts(request.raw).languages([...LANGUAGES]) === 'en' ? 'en' : 'ja';

@@ -1,0 +1,14 @@
+import type {Api} from './feature';
+
+export const MAX_BODY_BYTES = 256 * 1024;
+
+/** Many clients name JSON on every request, with a body or without. */
+export function acceptEmptyJsonBodies(api: Api) {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
