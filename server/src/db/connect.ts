@@ -13,19 +13,45 @@ export type Engine = DbLocation['engine'];
 
 export const IN_MEMORY: DbLocation = {engine: 'sqlite', file: ':memory:'};
 
-/** Connects and brings the schema up to date. */
-export async function openDb(location: DbLocation): Promise<Db> {
-  const db = new Kysely<Tables>({
+/** Without the password. */
+function describe(location: DbLocation): string {
+  if (location.engine === 'sqlite') {
+    return location.file;
+  }
+  const {host, pathname} = new URL(location.url);
+  return `postgres://${host}${pathname}`;
+}
+
+/** Leaves the schema as it is. */
+export const connectDb = (location: DbLocation): Db =>
+  new Kysely<Tables>({
     dialect:
       location.engine === 'sqlite'
         ? sqliteDialect(location.file)
         : postgresDialect(location.url),
   });
+
+/** Connects and brings the schema up to date. */
+export async function openDb(location: DbLocation): Promise<Db> {
+  let db;
   try {
+    db = connectDb(location);
     await migrate(db, location.engine);
-  } catch (error) {
-    await db.destroy();
-    throw error;
+    return db;
+  } catch (cause) {
+    await db?.destroy();
+    throw new Error(`Cannot open the database ${describe(location)}`, {cause});
   }
-  return db;
+}
+
+export async function withDb<Result>(
+  location: DbLocation,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const db = await openDb(location);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
 }

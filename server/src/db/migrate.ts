@@ -23,6 +23,9 @@ export async function migrate(db: Db, engine: Engine): Promise<void> {
   );
   const provider = {getMigrations: async () => migrations};
   const {error} = await new Migrator({db, provider}).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new Error('A later release wrote it. Install that release.');
+  }
   if (error) {
     throw error;
   }

@@ -4,7 +4,7 @@ import {searchKey} from '@village-walk/core';
 import {SESSION_COOKIE} from '../admin/guard';
 import {createApi} from '../api';
 import {createClock} from '../clock';
-import {openDb} from '../db/connect';
+import {type DbLocation, openDb} from '../db/connect';
 import {digest, randomCode, randomToken} from '../secrets/random';
 import {createWorkerPool} from '../workerPool';
 import {createTestDatabase} from './database';
@@ -12,12 +12,18 @@ import {createTestDatabase} from './database';
 /** A Wednesday. */
 export const TODAY = '2027-01-13';
 
-/** The real server on an empty database, its clock stopped at noon on TODAY. */
+/**
+ * The real server, its clock stopped at noon on TODAY, on an empty database or
+ * the one at `location`.
+ */
 export async function startTown({
   timeZone = 'Asia/Tokyo',
   apiOptions = {},
+  location = undefined as DbLocation | undefined,
 } = {}) {
-  const database = await createTestDatabase();
+  const database = location
+    ? {location, drop: async () => {}}
+    : await createTestDatabase();
   const db = await openDb(database.location);
   const time = {now: Date.parse(`${TODAY}T12:00:00+09:00`)};
   const context = {

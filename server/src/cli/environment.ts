@@ -1,0 +1,28 @@
+import type {DbLocation} from '../db/connect';
+
+export function postgresFromEnvironment(): DbLocation | undefined {
+  const url = process.env.DATABASE_URL;
+  if (!url) {
+    return undefined;
+  }
+  if (!/^postgres(ql)?:\/\//.test(url) || !URL.canParse(url)) {
+    throw new Error(
+      'DATABASE_URL must look like postgres://user:password@host:5432/database.',
+    );
+  }
+  return {engine: 'postgres', url};
+}
+
+export function timeZoneFromEnvironment(fallback = 'Asia/Tokyo'): string {
+  const timeZone = process.env.VILLAGE_WALK_TIME_ZONE || fallback;
+  try {
+    return Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
+  } catch {
+    throw new Error(
+      `"${timeZone}" is not a time zone. Set VILLAGE_WALK_TIME_ZONE to a name such as Asia/Tokyo.`,
+    );
+  }
+}
+
+export const adminPasswordFromEnvironment = () =>
+  process.env.VILLAGE_WALK_ADMIN_PASSWORD || undefined;

@@ -1,0 +1,88 @@
+import type {LogLevel} from 'fastify';
+import {ensureFirstAccount, FIRST_USERNAME} from '../admin/accounts';
+import {createApi} from '../api';
+import {CONSOLE_FOLDER, PREVIEW_FOLDER} from '../buildOutput';
+import type {Context} from '../context';
+import type {Api} from '../http/feature';
+import {loggingOptions} from '../http/logging';
+import {servePages} from '../http/pages';
+import {startRankingSchedule} from '../rankings/schedule';
+import {countMissingPhotos} from '../tour/photos';
+import {adminPasswordFromEnvironment} from './environment';
+import type {DataOptions} from './options';
+import {drain, untilStopped} from './shutdown';
+
+export const LOOPBACK = '127.0.0.1';
+
+export interface ServiceOptions extends DataOptions {
+  host: string;
+  port: number;
+  logLevel: LogLevel;
+  trustProxy?: string;
+  preview?: boolean;
+}
+
+async function listen(api: Api, {host, port}: ServiceOptions) {
+  try {
+    return await api.listen({host, port});
+  } catch (cause) {
+    throw (cause as NodeJS.ErrnoException).code === 'EADDRINUSE'
+      ? new Error(`Port ${port} is already in use. Choose another with --port.`)
+      : new Error(`Cannot listen on ${host} port ${port}`, {cause});
+  }
+}
+
+async function announce(
+  context: Context,
+  address: string,
+  {data, preview}: ServiceOptions,
+) {
+  const missingPhotos = await countMissingPhotos(context.db);
+  // Made only now, so that a start that fails cannot swallow the password.
+  const password = await ensureFirstAccount(context);
+  const command = (words: string) =>
+    context.dbLocation.engine === 'sqlite'
+      ? `npx village-walk ${words} --data "${data}"`
+      : `npx village-walk ${words}`;
+  const lines = [
+    `Village Walk is listening at ${address}`,
+    preview && `  App preview:   ${address}/app/  (a sample town)`,
+    `  Staff console: ${address}/admin/`,
+    password
+      ? `  Sign in as ${FIRST_USERNAME}. Shown only this once, the password: ${password}`
+      : `  Sign in with a staff account. For a new password: ${command(
+          `admin reset ${FIRST_USERNAME}`,
+        )}`,
+    missingPhotos > 0 &&
+      `  Tour stops without a photo: ${missingPhotos}. To fetch them: ${command(
+        'photos download',
+      )}`,
+  ];
+  console.log(lines.filter(Boolean).join('\n'));
+}
+
+/** Serves the town until the process is told to stop. */
+export async function runService(context: Context, options: ServiceOptions) {
+  const api = createApi(context, {
+    ...loggingOptions(options.logLevel),
+    trustProxy: options.trustProxy,
+  });
+  servePages(api, '/admin', CONSOLE_FOLDER);
+  if (options.preview) {
+    servePages(api, '/app', PREVIEW_FOLDER);
+  }
+  const chosenPassword = adminPasswordFromEnvironment();
+  if (chosenPassword) {
+    await ensureFirstAccount(context, chosenPassword);
+  }
+
+  const address = await listen(api, options);
+  const stopped = untilStopped(api.log);
+  const stopRankings = startRankingSchedule(context, api.log);
+  try {
+    await announce(context, address, options);
+    await stopped;
+  } finally {
+    await Promise.all([drain(api), stopRankings()]);
+  }
+}
