@@ -12,7 +12,7 @@ export function fakeKeychain(keychain: ReturnType<typeof createKeychain>) {
   function entries() {
     if (keychain.locked) {
       throw nativeError(
-        'E_INTERACTIVE_MODE_UNAVAILABLE',
+        'E_AUTH_INTERACTION_NOT_ALLOWED',
         'User interaction is not allowed.',
       );
     }

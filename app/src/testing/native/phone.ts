@@ -9,9 +9,16 @@ export const PLATFORMS = ['ios', 'android'] as const;
 /** Sets the zone that `Date` uses. Each test file starts in Asia/Tokyo. */
 export const setTimeZone: (zone: string) => void = globalThis.setTimeZone;
 
-// Every launch shares these: the test's renderer needs the same React, and the
-// others are slow to load and hold nothing of a walker's.
-for (const name of ['react', 'zod', '@village-walk/core']) {
+const SHARED_BY_LAUNCHES = [
+  // The test's renderer needs the same React.
+  'react',
+  // Jest resolves only its iOS half, so it must not see Android.
+  '@react-native-picker/picker',
+  // These are slow to load and hold nothing of a walker's.
+  'zod',
+  '@village-walk/core',
+];
+for (const name of SHARED_BY_LAUNCHES) {
   const loaded = jest.requireActual(name);
   jest.doMock(name, () => loaded);
 }
