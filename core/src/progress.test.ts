@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {daysBetween, periodStart, shiftDay} from './days';
 import {
   compareWithPrevious,
+  cumulativeSavings,
   goalLevel,
   goalStreak,
   summariseSpan,
@@ -39,6 +40,19 @@ describe('the streak', () => {
     const stepsOn = figures({...run, '2027-01-02': 7999});
     expect(goalStreak(stepsOn, 8000, '2027-01-03')).toBe(0);
   });
+});
+
+test('cumulative savings add up each day, rounded down at its own rate', () => {
+  const rates = [
+    {from: '2026-01-01', yenPerStep: 0.061},
+    {from: '2027-01-01', yenPerStep: 0.072},
+  ];
+  const steps = {
+    '2026-12-30': 14_500,
+    '2026-12-31': 14_500,
+    '2027-01-01': 1500,
+  };
+  expect(cumulativeSavings(steps, rates)).toBe(884 + 884 + 108);
 });
 
 describe('an average', () => {

@@ -6,7 +6,12 @@ import {
   type Day,
   type Period,
 } from './days';
-import {divideHalfUp} from './metrics';
+import {
+  divideHalfUp,
+  savingsYen,
+  yenPerStepOn,
+  type SavingsRate,
+} from './metrics';
 
 /** A whole-number figure of each day, such as its steps or its calories. */
 export type DailyFigure = (day: Day) => number;
@@ -37,6 +42,15 @@ export function goalStreak(
   }
   return daysBefore + (stepsOn(today) >= goal ? 1 : 0);
 }
+
+export const cumulativeSavings = (
+  stepsByDay: Record<Day, number>,
+  rates: readonly SavingsRate[],
+): number =>
+  Object.entries(stepsByDay).reduce(
+    (sum, [day, steps]) => sum + savingsYen(steps, yenPerStepOn(rates, day)),
+    0,
+  );
 
 const spanTotal = (
   figureOn: DailyFigure,

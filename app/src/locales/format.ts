@@ -1,4 +1,4 @@
-import type {Day, Language, Month} from '@village-walk/core';
+import type {Day, Language, Month, TownEvent} from '@village-walk/core';
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {ja} from 'date-fns/locale/ja';
@@ -10,6 +10,7 @@ const CONVENTIONS = {
     locale: ja,
     day: 'M月d日(E)',
     fullDay: 'y年M月d日(E)',
+    shortFullDay: 'y/M/d',
     month: 'y年M月',
     time: 'H:mm',
     moment: 'M月d日 H:mm',
@@ -20,6 +21,7 @@ const CONVENTIONS = {
     locale: enUS,
     day: 'E, MMM d',
     fullDay: 'E, MMM d, y',
+    shortFullDay: 'M/d/y',
     month: 'MMMM y',
     time: 'h:mm a',
     moment: 'MMM d, h:mm a',
@@ -51,13 +53,26 @@ function createFormat(language: Language) {
     day: (day: Day) => write(day, patterns.day),
     fullDay: (day: Day) => write(day, patterns.fullDay),
     shortDay: (day: Day) => write(day, 'M/d'),
+    shortFullDay: (day: Day) => write(day, patterns.shortFullDay),
     dayOfMonth: (day: Day) => write(day, 'd'),
     weekday: (day: Day) => write(day, 'E'),
     month: (month: Month) => write(month, patterns.month),
-    /** A text with no offset, as an event's `localStart`, is shown as written. */
-    time: (when: string | number) => write(when, patterns.time),
     /** An instant's date and time on this phone's clock. */
     moment: (when: string | number) => write(when, patterns.moment),
+    /** On the municipality's clock, wherever the phone is. */
+    eventTime({localStart, localEnd}: TownEvent) {
+      const dayAndTime = `${patterns.day} ${patterns.time}`;
+      const start = write(localStart, dayAndTime);
+      if (localEnd === null) {
+        return start;
+      }
+      const endsThatDay = localEnd.slice(0, 10) === localStart.slice(0, 10);
+      return (
+        start +
+        through +
+        write(localEnd, endsThatDay ? patterns.time : dayAndTime)
+      );
+    },
     range: (from: string, to: string) =>
       from === to ? from : from + through + to,
   };

@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {HEADING_MAX_SCALE} from '../theme';
+import {IconButton} from './IconButton';
+
+interface Props {
+  title: string;
+  previousLabel: string;
+  nextLabel: string;
+  isFirst?: boolean;
+  isLast?: boolean;
+  onTurn: (pages: -1 | 1) => void;
+}
+
+/** A period's name between arrows to the one before and the one after. */
+export function Pager({
+  title,
+  previousLabel,
+  nextLabel,
+  isFirst,
+  isLast,
+  onTurn,
+}: Props) {
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        icon="chevron-left"
+        label={previousLabel}
+        disabled={isFirst}
+        onPress={() => onTurn(-1)}
+      />
+      <Text
+        variant="titleMedium"
+        role="heading"
+        maxFontSizeMultiplier={HEADING_MAX_SCALE}
+        style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={nextLabel}
+        disabled={isLast}
+        onPress={() => onTurn(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: {flexDirection: 'row', alignItems: 'center'},
+  title: {flex: 1, textAlign: 'center'},
+});

@@ -1,0 +1,19 @@
+export const en = {
+  next: 'Next event: {{title}}',
+  markedDay_one: '{{day}}: {{count}} event',
+  markedDay_other: '{{day}}: {{count}} events',
+  noneThatDay: 'No events on this day. Days with a dot have one.',
+  noneThatMonth: 'No events are announced for this month. Try the next one.',
+  cached: 'Could not update. These are the events as of {{time}}.',
+  detail: {title: 'Event', when: 'When', where: 'Where'},
+};
+
+export const ja: typeof en = {
+  next: '次のイベント：{{title}}',
+  markedDay_one: '{{day}}、イベント{{count}}件',
+  markedDay_other: '{{day}}、イベント{{count}}件',
+  noneThatDay: 'この日のイベントはありません。点のある日を選んでください。',
+  noneThatMonth: 'この月のイベントはありません。ほかの月もご覧ください。',
+  cached: '更新できませんでした。{{time}} 時点のイベントを表示しています。',
+  detail: {title: 'イベントの詳細', when: '日時', where: '場所'},
+};

@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {Card} from '../components/Card';
+import {Icon, type IconName} from '../components/Icon';
+import {Screen} from '../components/Screen';
+import {useFormat} from '../locales/format';
+import type {ScreenProps} from '../navigation/routes';
+import {colors, HEADING_MAX_SCALE, space} from '../theme';
+
+function Fact({
+  icon,
+  label,
+  text,
+}: {
+  icon: IconName;
+  label: string;
+  text: string;
+}) {
+  return (
+    <View accessible style={styles.fact}>
+      <Icon name={icon} />
+      <View style={styles.words}>
+        <Text style={styles.label}>{label}</Text>
+        <Text variant="titleSmall" selectable>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function EventDetail({route}: ScreenProps<'EventDetail'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {event} = route.params;
+  return (
+    <Screen title={t('events.detail.title')}>
+      <Card>
+        <Text
+          variant="headlineSmall"
+          role="heading"
+          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          style={styles.title}>
+          {event.title}
+        </Text>
+        <Fact
+          icon="clock-outline"
+          label={t('events.detail.when')}
+          text={format.eventTime(event)}
+        />
+        {event.placeName !== '' && (
+          <Fact
+            icon="map-marker"
+            label={t('events.detail.where')}
+            text={event.placeName}
+          />
+        )}
+      </Card>
+      {event.description !== '' && (
+        <Card>
+          <Text variant="bodyLarge" selectable>
+            {event.description}
+          </Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {color: colors.navy},
+  fact: {flexDirection: 'row', gap: space.md},
+  words: {flex: 1},
+  label: {color: colors.secondaryText},
+});

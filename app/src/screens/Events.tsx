@@ -1,0 +1,114 @@
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {monthOf, type Day} from '@village-walk/core';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {Card} from '../components/Card';
+import {EventDay} from '../components/EventDay';
+import {Loading} from '../components/Loading';
+import {MonthCalendar} from '../components/MonthCalendar';
+import {Notice} from '../components/Notice';
+import {PillButton} from '../components/PillButton';
+import {Row} from '../components/Row';
+import {Screen} from '../components/Screen';
+import {useTask} from '../hooks/useTask';
+import {useFormat} from '../locales/format';
+import {eventsOn, useEvents} from '../stores/events';
+import {useLastSync} from '../stores/sync';
+import {useToday} from '../stores/today';
+import {loadEvents} from '../tasks/events';
+
+function DayEvents({day}: {day: Day}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const cache = useEvents();
+  const month = monthOf(day);
+  const cached = cache[month];
+  const events = eventsOn(cache, day);
+  const {run, error} = useTask(loadEvents);
+  useFocusEffect(
+    useCallback(() => {
+      run(month);
+      return useLastSync.subscribe(() => run(month));
+    }, [run, month]),
+  );
+  const retry = (
+    <PillButton
+      kind="secondary"
+      label={t('common.retry')}
+      onPress={() => run(month)}
+    />
+  );
+  if (!cached) {
+    return error ? (
+      <Notice tone="error" message={error}>
+        {retry}
+      </Notice>
+    ) : (
+      <Loading />
+    );
+  }
+  return (
+    <>
+      <Text variant="titleMedium" role="heading">
+        {format.day(day)}
+      </Text>
+      {events.map(event => (
+        <Row
+          key={event.id}
+          icon="calendar-star"
+          label={event.title}
+          detail={`${format.eventTime(event)}\n${event.placeName}`.trim()}
+          onPress={() => navigation.navigate('EventDetail', {event})}
+        />
+      ))}
+      {events.length === 0 && (
+        <Text>
+          {t(
+            cached.events.length > 0
+              ? 'events.noneThatDay'
+              : 'events.noneThatMonth',
+          )}
+        </Text>
+      )}
+      <Notice
+        tone="warning"
+        message={
+          error && t('events.cached', {time: format.moment(cached.fetchedAt)})
+        }>
+        {retry}
+      </Notice>
+    </>
+  );
+}
+
+export function Events() {
+  const {t} = useTranslation();
+  const today = useToday();
+  const cache = useEvents();
+  const [chosen, setChosen] = useState<Day>();
+  const selected = chosen ?? today;
+  const month = monthOf(selected);
+  return (
+    <Screen title={t('common.tabs.Events')}>
+      <Card>
+        <MonthCalendar
+          month={month}
+          onMonthChange={next =>
+            setChosen(next === monthOf(today) ? undefined : `${next}-01`)
+          }
+          renderDay={day => (
+            <EventDay
+              date={day}
+              eventCount={eventsOn(cache, day).length}
+              selected={day === selected}
+              onPress={() => setChosen(day)}
+            />
+          )}
+        />
+      </Card>
+      <DayEvents key={month} day={selected} />
+    </Screen>
+  );
+}

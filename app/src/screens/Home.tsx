@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import {cumulativeSavings, goalStreak} from '@village-walk/core';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RefreshControl, StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+import {CheersReceived} from '../components/CheersReceived';
+import {StatCards} from '../components/figures/StatCards';
+import {GoalRing} from '../components/home/GoalRing';
+import {HealthBanner} from '../components/home/HealthBanner';
+import {MonthGrid} from '../components/home/MonthGrid';
+import {NextEvent} from '../components/home/NextEvent';
+import {StaffNotices} from '../components/home/StaffNotices';
+import {SyncCard} from '../components/home/SyncCard';
+import {IconButton} from '../components/IconButton';
+import {Screen} from '../components/Screen';
+import {useTask} from '../hooks/useTask';
+import {useTodayFigures} from '../hooks/useTodayFigures';
+import {useFormat} from '../locales/format';
+import {useUser} from '../stores/account';
+import {useFigureBasis, useSteps} from '../stores/history';
+import {useSettings} from '../stores/settings';
+import {useToday} from '../stores/today';
+import {sync} from '../tasks/sync';
+import {colors, space} from '../theme';
+
+export function Home() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const {nickname, dailyGoal} = useUser();
+  const today = useToday();
+  const figures = useTodayFigures();
+  const stepsByDay = useSteps();
+  const {savingsRates} = useFigureBasis();
+  const showsNextEvent = useSettings(settings => settings.notificationsOn);
+  const refresh = useTask(sync);
+  const totalSavings = useMemo(
+    () => cumulativeSavings(stepsByDay, savingsRates),
+    [stepsByDay, savingsRates],
+  );
+  const streak = useMemo(
+    () => goalStreak(day => stepsByDay[day] ?? 0, dailyGoal, today),
+    [stepsByDay, dailyGoal, today],
+  );
+  return (
+    <Screen
+      title={t('home.greeting', {name: nickname})}
+      actions={
+        <>
+          <IconButton
+            icon="refresh"
+            label={t('home.refresh')}
+            disabled={refresh.busy}
+            onPress={refresh.run}
+          />
+          <IconButton
+            icon="account-circle-outline"
+            label={t('home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+      refreshControl={
+        <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
+      }>
+      <HealthBanner />
+      <Text style={styles.date}>{format.day(today)}</Text>
+      <GoalRing steps={figures.steps} />
+      <CheersReceived />
+      <StaffNotices />
+      <StatCards
+        stats={[
+          {
+            icon: 'fire',
+            color: colors.darkOrange,
+            value: format.kcal(figures.kcal),
+            label: t('home.cards.calories'),
+            onPress: () => navigation.navigate('Calories'),
+          },
+          {
+            icon: 'hand-heart',
+            color: colors.green,
+            value: format.yen(figures.savingsYen),
+            label: t('home.cards.savings'),
+            onPress: () => navigation.navigate('Savings'),
+          },
+          {
+            icon: 'piggy-bank',
+            color: colors.green,
+            value: format.yen(totalSavings),
+            label: t('home.cards.totalSavings'),
+            onPress: () => navigation.navigate('Savings'),
+          },
+          {
+            icon: 'shoe-print',
+            value: t('home.cards.days', {
+              count: streak,
+              number: format.number(streak),
+            }),
+            label: t('home.cards.streak'),
+          },
+        ]}
+      />
+      <SyncCard />
+      {showsNextEvent && <NextEvent />}
+      <MonthGrid />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: {
+    marginVertical: -space.sm,
+    textAlign: 'center',
+    color: colors.secondaryText,
+  },
+});

@@ -1,0 +1,122 @@
+import {
+  daysBetween,
+  monthOf,
+  periodEnd,
+  shiftDay,
+  type Day,
+} from '@village-walk/core';
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, VirtualizedList} from 'react-native';
+import {Text} from 'react-native-paper';
+import {EmptyState} from '../components/EmptyState';
+import {DayRow} from '../components/records/DayRow';
+import {EnterWeightButton} from '../components/records/EnterWeightButton';
+import {GraphCard} from '../components/records/GraphCard';
+import {Screen, useBottomClearance} from '../components/Screen';
+import {Segments} from '../components/Segments';
+import {MEASURES, useHistory, type Measure} from '../hooks/useHistory';
+import {useFormat} from '../locales/format';
+import {useFigureBasis} from '../stores/history';
+import {useToday} from '../stores/today';
+import {space} from '../theme';
+
+const RANGES = [7, 30, 90] as const;
+
+function Overview({oldestDay}: {oldestDay: Day}) {
+  const {t} = useTranslation();
+  const [rangeDays, setRangeDays] = useState<number>(RANGES[0]);
+  const [measure, setMeasure] = useState<Measure>('steps');
+  return (
+    <View style={styles.overview}>
+      <View style={styles.choices}>
+        <View style={styles.choice}>
+          <Segments
+            label={t('records.range')}
+            options={RANGES.map(days => ({
+              value: days,
+              label: t('records.days', {days}),
+            }))}
+            value={rangeDays}
+            onChange={setRangeDays}
+          />
+        </View>
+        <View style={styles.choice}>
+          <Segments
+            label={t('records.measure')}
+            options={MEASURES.map(value => ({
+              value,
+              label: t(`records.${value}`),
+            }))}
+            value={measure}
+            onChange={setMeasure}
+          />
+        </View>
+      </View>
+      <GraphCard
+        key={rangeDays}
+        rangeDays={rangeDays}
+        measure={measure}
+        oldestDay={oldestDay}
+      />
+      <EnterWeightButton />
+    </View>
+  );
+}
+
+const ListedDay = memo(({date}: {date: Day}) => {
+  const format = useFormat();
+  const leadsMonth = date === useToday() || date === periodEnd('month', date);
+  return (
+    <View style={styles.day}>
+      {leadsMonth && (
+        <Text variant="titleMedium" role="heading" style={styles.month}>
+          {format.month(monthOf(date))}
+        </Text>
+      )}
+      <DayRow date={date} />
+    </View>
+  );
+});
+
+export function Records() {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {start, steps} = useHistory();
+  const firstWeighed = useFigureBasis().weights[0]?.date ?? today;
+  const oldestDay = firstWeighed < start ? firstWeighed : start;
+  const paddingBottom = useBottomClearance() + space.lg;
+  return (
+    <Screen title={t('common.tabs.Records')} scroll={false}>
+      {/* Each row's date follows from its index, so years of days are never listed. */}
+      <VirtualizedList<Day>
+        data={{today, oldestDay}}
+        getItemCount={() => daysBetween(oldestDay, today) + 1}
+        getItem={(_, index) => shiftDay(today, -index)}
+        keyExtractor={date => date}
+        renderItem={({item}) => <ListedDay date={item} />}
+        windowSize={5}
+        ListHeaderComponent={<Overview oldestDay={oldestDay} />}
+        ListFooterComponent={
+          steps(start) === 0 ? (
+            <EmptyState
+              icon="walk"
+              title={t('records.empty.title')}
+              message={t('records.empty.message')}
+            />
+          ) : undefined
+        }
+        contentContainerStyle={[styles.content, {paddingBottom}]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: space.lg, paddingTop: space.sm},
+  overview: {gap: space.md},
+  choices: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  choice: {flexGrow: 1, maxWidth: '100%'},
+  day: {paddingTop: space.sm},
+  month: {paddingTop: space.md, paddingBottom: space.sm},
+});
