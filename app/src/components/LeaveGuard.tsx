@@ -1,0 +1,27 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from './ConfirmDialog';
+
+/** Asks before any way of going back throws typed text away. */
+export function LeaveGuard({unsaved}: {unsaved: boolean}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
+  return (
+    <ConfirmDialog
+      visible={leaving !== undefined}
+      title={t('common.unsaved.title')}
+      message={t('common.unsaved.message')}
+      confirmLabel={t('common.unsaved.discard')}
+      danger
+      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onCancel={() => setLeaving(undefined)}
+    />
+  );
+}

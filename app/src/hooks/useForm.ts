@@ -1,0 +1,25 @@
+import {fieldErrors} from '@village-walk/core';
+import {useFormik, type FormikHelpers, type FormikValues} from 'formik';
+import {Keyboard} from 'react-native';
+import type {z} from 'zod';
+import {useLanguage} from './useLanguage';
+import {useTask} from './useTask';
+
+/** A formik form that a zod schema checks and parses. `failure` words a failed submit. */
+export function useForm<Values extends FormikValues, Parsed>(
+  schema: z.ZodType<Parsed>,
+  initialValues: Values,
+  submit: (parsed: Parsed, form: FormikHelpers<Values>) => Promise<unknown>,
+) {
+  const language = useLanguage();
+  const {run, error, clearError} = useTask(submit);
+  const form = useFormik({
+    initialValues,
+    validate: values => fieldErrors(schema, values, language),
+    onSubmit(values, helpers) {
+      Keyboard.dismiss();
+      return run(schema.parse(values), helpers);
+    },
+  });
+  return {...form, failure: error, clearFailure: clearError};
+}

@@ -1,0 +1,10 @@
+import {ApiError} from '../services/api';
+import {i18n} from '.';
+
+/** The server's own words where it gave any. */
+export function describeFailure(error: unknown): string {
+  if (!(error instanceof ApiError)) {
+    return i18n.t('common.failure.unexpected');
+  }
+  return error.refusal?.message ?? i18n.t('common.failure.unreachable');
+}

@@ -1,0 +1,42 @@
+import type {Language} from '@village-walk/core';
+import i18n from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import * as common from './common';
+import {deviceLanguage} from './deviceLanguage';
+import * as events from './events';
+import * as home from './home';
+import * as onboarding from './onboarding';
+import * as rankings from './rankings';
+import * as records from './records';
+import * as settings from './settings';
+import * as stepsHelp from './stepsHelp';
+import * as tour from './tour';
+
+const textsIn = (language: Language) => ({
+  translation: {
+    common: common[language],
+    events: events[language],
+    home: home[language],
+    onboarding: onboarding[language],
+    rankings: rankings[language],
+    records: records[language],
+    settings: settings[language],
+    stepsHelp: stepsHelp[language],
+    tour: tour[language],
+  },
+});
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: ReturnType<typeof textsIn>;
+  }
+}
+
+i18n.use(initReactI18next).init({
+  resources: {ja: textsIn('ja'), en: textsIn('en')},
+  lng: deviceLanguage(),
+  // React draws every value as text, so HTML escapes would show.
+  interpolation: {escapeValue: false},
+});
+
+export {i18n};

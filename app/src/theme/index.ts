@@ -1,0 +1,104 @@
+import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+
+export const colors = {
+  ground: ['#FFFFFF', '#B1F0F7'],
+  card: '#FFFFFF',
+  row: '#EAF8FF',
+  line: '#C9DFE8',
+  outline: '#5F7A8A',
+  navy: '#133E87',
+  onNavy: '#FFFFFF',
+  orange: '#FF8C00',
+  darkOrange: '#B45309',
+  text: '#1A1A1A',
+  secondaryText: '#4A4A4A',
+  green: '#1B5E20',
+  paleGreen: '#E6F5E7',
+  amber: '#7A4300',
+  paleAmber: '#FFF3DC',
+  red: '#A31515',
+  paleRed: '#FDECEA',
+  tabBar: '#A1C6D0',
+  grid: ['#AAC6FF', '#76AAFF', '#428BFF', '#0043B8'],
+  medals: ['#FFD700', '#C0C0C0', '#CD7F32'],
+} as const;
+
+export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+
+export const radius = {sm: 8, md: 12, lg: 18, round: 28} as const;
+
+export const sizes = {
+  touch: 48,
+  control: 56,
+  icon: 24,
+  buttonIcon: 30,
+  largeIcon: 36,
+  /** Keeps lines readable on a tablet. */
+  column: 600,
+} as const;
+
+/** Headings start large, so they follow the font scale only this far. */
+export const HEADING_MAX_SCALE = 1.4;
+
+export const shadow = {boxShadow: '0 2px 8px rgba(19, 62, 135, 0.14)'} as const;
+
+// Each weight is its own family, the one name that iOS and Android both find.
+export const fontFamily = {
+  regular: 'BIZUDPGothic-Regular',
+  bold: 'BIZUDPGothic-Bold',
+} as const;
+
+const face = (
+  weight: keyof typeof fontFamily,
+  fontSize: number,
+  lineHeight: number,
+) =>
+  ({
+    fontFamily: fontFamily[weight],
+    fontWeight: 'normal',
+    fontSize,
+    lineHeight,
+    letterSpacing: 0,
+  } as const);
+
+const body = face('regular', 16, 25);
+
+export const theme: MD3Theme = {
+  ...MD3LightTheme,
+  fonts: {
+    ...configureFonts({
+      config: {
+        displayLarge: face('bold', 48, 56),
+        displayMedium: face('bold', 40, 48),
+        displaySmall: face('bold', 34, 42),
+        headlineLarge: face('bold', 30, 40),
+        headlineMedium: face('bold', 26, 36),
+        headlineSmall: face('bold', 23, 32),
+        titleLarge: face('bold', 20, 28),
+        titleMedium: face('bold', 18, 26),
+        titleSmall: face('bold', 16, 24),
+        bodyLarge: face('regular', 18, 28),
+        bodyMedium: body,
+        bodySmall: face('regular', 14, 21),
+        labelLarge: face('bold', 17, 24),
+        labelMedium: face('bold', 14, 20),
+        labelSmall: face('bold', 12, 16),
+      },
+    }),
+    default: body,
+  },
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.navy,
+    onPrimary: colors.onNavy,
+    background: colors.card,
+    surface: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.secondaryText,
+    surfaceVariant: colors.line,
+    outline: colors.outline,
+    outlineVariant: colors.line,
+    error: colors.red,
+    backdrop: 'rgba(10, 28, 60, 0.55)',
+  },
+};
