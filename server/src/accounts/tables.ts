@@ -33,6 +33,22 @@ export interface AccountTables {
     synthetic: Generated<Flag>;
     createdAt: Instant;
   };
+  /** The request that gave a walker the present token, while it may be repeated. */
+  sessionRequests: {
+    walkerId: number;
+    requestHash: string;
+    salt: string;
+    expiresAt: Instant;
+  };
+  transferCodes: {
+    walkerId: number;
+    codeHash: string;
+    pinHash: string;
+    wrongPins: number;
+    used: Flag;
+    expiresAt: Instant;
+  };
+  attempts: {keyHash: string; count: number; expiresAt: Instant};
 }
 
 export type Walker = Selectable<AccountTables['walkers']>;

@@ -12,5 +12,5 @@ export const randomCode = (length: number): string =>
 export const randomToken = (): string => randomBytes(32).toString('base64url');
 
 /** A fast hash is enough for a secret too random to guess. */
-export const digest = (secret: string): string =>
+export const digest = (secret: string | Buffer): string =>
   hash('sha256', secret, 'base64url');

@@ -1,5 +1,6 @@
 import {
   type Migration,
+  ofWalker,
   primary,
   required,
   serial,
@@ -20,6 +21,11 @@ export const accounts: Migration = async ({schema}, engine) => {
     .addColumn('name', 'text', required)
     .addColumn('nameKey', 'text', required)
     .addColumn('joinCode', 'text', unique)
+    .execute();
+  await schema
+    .createIndex('groupsByName')
+    .on('groups')
+    .columns(['nameKey', 'id'])
     .execute();
   await schema
     .createTable('walkers')
@@ -57,4 +63,33 @@ export const accounts: Migration = async ({schema}, engine) => {
     .on('walkers')
     .column('areaId')
     .execute();
+  await schema
+    .createTable('sessionRequests')
+    .addColumn('walkerId', 'integer', column => ofWalker(column).primaryKey())
+    .addColumn('requestHash', 'text', unique)
+    .addColumn('salt', 'text', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  await schema
+    .createTable('transferCodes')
+    .addColumn('walkerId', 'integer', column => ofWalker(column).primaryKey())
+    .addColumn('codeHash', 'text', unique)
+    .addColumn('pinHash', 'text', required)
+    .addColumn('wrongPins', 'integer', required)
+    .addColumn('used', 'integer', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  await schema
+    .createTable('attempts')
+    .addColumn('keyHash', 'text', primary)
+    .addColumn('count', 'integer', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  for (const table of ['sessionRequests', 'attempts']) {
+    await schema
+      .createIndex(`${table}ByExpiry`)
+      .on(table)
+      .column('expiresAt')
+      .execute();
+  }
 };

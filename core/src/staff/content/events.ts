@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {problem} from '../../problems';
+import {skippable} from '../../typedInput';
+import {freeText, requiredLine} from './text';
+
+const timeError = problem({
+  ja: '日付と時刻を入力してください（例: 2027-04-10T09:30）。',
+  en: 'Enter a date and a time, such as 2027-04-10T09:30.',
+});
+
+/** Without an offset, it is read on the municipality's clock. */
+const eventTimeSchema = z.iso
+  .datetime({offset: true, local: true, error: timeError})
+  .regex(/^2[01]/, timeError);
+
+export const eventInputSchema = z.object({
+  title: requiredLine(100, {ja: 'イベント名', en: 'the title'}),
+  startsAt: eventTimeSchema,
+  endsAt: skippable(eventTimeSchema),
+  placeName: freeText(200, {ja: '場所', en: 'the place'}).optional(),
+  description: freeText(5000, {ja: '説明', en: 'the description'}).optional(),
+  published: z.boolean().optional(),
+});
+export type EventInput = z.infer<typeof eventInputSchema>;
+
+/** A whole event whose two times are written alike: both with an offset, or neither. */
+export const eventFormSchema = eventInputSchema.refine(
+  ({startsAt, endsAt}) => !(endsAt && new Date(endsAt) < new Date(startsAt)),
+  {
+    path: ['endsAt'],
+    error: problem({
+      ja: '終了日時は開始日時より後にしてください。',
+      en: 'The end cannot be before the start.',
+    }),
+  },
+);

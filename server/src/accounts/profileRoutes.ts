@@ -1,0 +1,48 @@
+import {searchKey, userChangesSchema, userSchema} from '@village-walk/core';
+import {requireArea} from '../areas/areas';
+import {flag} from '../db/columns';
+import type {Routes} from '../http/feature';
+import {toUser} from './user';
+import {deleteWalker, updateWalker} from './walkers';
+
+const response = {200: userSchema};
+
+export const profileRoutes: Routes = (api, {db}) => {
+  api.get(
+    '/users/me',
+    {schema: {summary: 'Read your account', response}},
+    ({walker}) => toUser(db, walker),
+  );
+
+  api.patch(
+    '/users/me',
+    {schema: {summary: 'Edit your account', body: userChangesSchema, response}},
+    ({walker, body: {nickname, showInRanking, ...changes}}) =>
+      db.transaction().execute(async trx => {
+        await requireArea(trx, changes.areaId);
+        const renamed = nickname !== undefined && nickname !== walker.nickname;
+        const changed = await updateWalker(trx, walker, {
+          ...changes,
+          ...(showInRanking !== undefined && {
+            showInRanking: flag(showInRanking),
+          }),
+          ...(renamed && {
+            nickname,
+            nicknameKey: searchKey(nickname),
+            nicknameWasReset: 0,
+          }),
+        });
+        return toUser(trx, changed);
+      }),
+  );
+
+  api.delete(
+    '/users/me',
+    {schema: {summary: 'Erase your account and all its records', response}},
+    ({walker}) =>
+      db.transaction().execute(async trx => {
+        await deleteWalker(trx, walker.id);
+        return toUser(trx, walker);
+      }),
+  );
+};

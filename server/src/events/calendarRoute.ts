@@ -1,0 +1,43 @@
+import {
+  eventSchema,
+  monthSchema,
+  periodEnd,
+  shiftDay,
+} from '@village-walk/core';
+import {z} from 'zod';
+import type {Routes} from '../http/feature';
+import {toEvent} from './events';
+
+export const calendarRoute: Routes = (api, {db, clock}) => {
+  api.get(
+    '/events',
+    {
+      schema: {
+        summary: 'List the published events that touch a month',
+        querystring: z.object({month: monthSchema}),
+        response: {200: eventSchema.array()},
+      },
+    },
+    async ({query}) => {
+      const first = `${query.month}-01`;
+      const last = periodEnd('month', first);
+      // The UTC month and a day on each side covers the month in any zone.
+      const rows = await db
+        .selectFrom('events')
+        .selectAll()
+        .where('published', '=', 1)
+        .where('startsAt', '<', Date.parse(shiftDay(last, 2)))
+        .where(
+          ({fn}) => fn.coalesce('endsAt', 'startsAt'),
+          '>=',
+          Date.parse(shiftDay(first, -1)),
+        )
+        .orderBy('startsAt')
+        .orderBy('id')
+        .execute();
+      return rows
+        .map(row => toEvent(clock, row))
+        .filter(({firstDay, lastDay}) => firstDay <= last && lastDay >= first);
+    },
+  );
+};

@@ -1,0 +1,87 @@
+import {normalizeIP} from '@fastify/rate-limit';
+import {millisecondsInMinute} from 'date-fns/constants';
+import type {FastifyRequest} from 'fastify';
+import type {Context} from '../context';
+import {Refusal} from '../http/refusal';
+import {digest} from './random';
+
+// Counts live in the database, so they outlast a restart and servers share them.
+
+/** At most `max` attempts under `key`, in a window that the first one opens. */
+export interface Allowance {
+  key: string;
+  max: number;
+}
+
+export const ATTEMPT_WINDOW_MS = 15 * millisecondsInMinute;
+
+/** An IPv6 subscriber holds a whole /64, which counts as one address. */
+export const addressOf = ({ip}: FastifyRequest): string => normalizeIP(ip);
+
+function tooManyAttempts(waitMs: number) {
+  const minutes = Math.ceil(waitMs / millisecondsInMinute);
+  return new Refusal(429, 'too_many_attempts', {
+    ja: `試行回数が多すぎます。${minutes}分後にもう一度お試しください。`,
+    en: `Too many attempts. Please try again in ${minutes} min.`,
+  });
+}
+
+/** Counts one attempt, and refuses it if it is over the allowance. */
+export async function countAttempt(
+  {db, clock}: Context,
+  {key, max}: Allowance,
+) {
+  const now = clock.now();
+  await db.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
+  const {count, expiresAt} = await db
+    .insertInto('attempts')
+    .values({
+      keyHash: digest(key),
+      count: 1,
+      expiresAt: now + ATTEMPT_WINDOW_MS,
+    })
+    .onConflict(row =>
+      row
+        .column('keyHash')
+        .doUpdateSet(eb => ({count: eb('attempts.count', '+', 1)})),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (count > max) {
+    throw tooManyAttempts(expiresAt - now);
+  }
+}
+
+async function refuseIfSpent({db, clock}: Context, {key, max}: Allowance) {
+  const now = clock.now();
+  const spent = await db
+    .selectFrom('attempts')
+    .select('expiresAt')
+    .where('keyHash', '=', digest(key))
+    .where('count', '>=', max)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (spent) {
+    throw tooManyAttempts(spent.expiresAt - now);
+  }
+}
+
+/**
+ * Runs `check`, whose falsy result is a wrong guess. Only wrong guesses count.
+ * Once any allowance is spent, right and wrong are refused alike.
+ */
+export async function limitGuesses<Result>(
+  context: Context,
+  allowances: Allowance[],
+  check: () => Promise<Result>,
+): Promise<Result> {
+  for (const allowance of allowances) {
+    await refuseIfSpent(context, allowance);
+  }
+  const result = await check();
+  // Guesses sent at once all pass the first look, so a right one needs a second.
+  for (const allowance of allowances) {
+    await (result ? refuseIfSpent : countAttempt)(context, allowance);
+  }
+  return result;
+}
