@@ -1,7 +1,8 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {z} from 'zod';
 import {MAX_BATCH_RECORDS, WEIGHT_KG} from '../limits';
 import {problem} from '../problems';
-import {typedNumber} from '../typedInput';
+import {skippable, typedNumber} from '../typedInput';
 import {daySchema, refusalSchema, timestampSchema} from './common';
 
 export const weightKgSchema = typedNumber(WEIGHT_KG, 1, {
@@ -23,6 +24,27 @@ export const stepUploadSchema = z.object({
   endsAt: timestampSchema.optional(),
 });
 
+const isNear = (timestamp: string, instant: number) =>
+  Math.abs(Date.parse(timestamp) - instant) < millisecondsInDay;
+
+export const dayUploadSchema = stepUploadSchema
+  .extend({date: daySchema})
+  .refine(
+    ({date, startsAt, endsAt}) =>
+      startsAt && endsAt
+        ? Date.parse(startsAt) < Date.parse(endsAt) &&
+          isNear(startsAt, Date.parse(date)) &&
+          isNear(endsAt, Date.parse(date) + millisecondsInDay)
+        : startsAt === endsAt,
+    problem({
+      ja: 'startsAt と endsAt には、その日の始まりと終わりを両方指定してください。',
+      en: 'Give both startsAt and endsAt, as the start and end of that date.',
+    }),
+  );
+export type DayUpload = z.infer<typeof dayUploadSchema>;
+
+export const dayParamsSchema = z.object({date: daySchema});
+
 /** Each day is checked apart, so that a bad one holds back no other. */
 export const batchUploadSchema = z.object({
   records: z.array(z.looseObject({date: z.string().max(32)})).max(
@@ -34,10 +56,25 @@ export const batchUploadSchema = z.object({
   ),
 });
 
+// The limit leaves room to count on from any order.
+const editOrderSchema = z
+  .int()
+  .min(0)
+  .max(2 ** 52);
+
 export const weightUploadSchema = z.object({
   weightKg: weightKgSchema,
   /** Rises with each edit of a day; the server ignores one that comes late. */
-  editOrder: z.int().min(0).optional(),
+  editOrder: editOrderSchema.optional(),
+});
+
+export const weightDeleteQuerySchema = z.object({
+  editOrder: z.coerce.number().pipe(editOrderSchema).optional(),
+});
+
+export const dayCorrectionSchema = z.object({
+  steps: z.int(),
+  reason: z.string(),
 });
 
 export const dailyRecordSchema = z.object({
@@ -45,7 +82,7 @@ export const dailyRecordSchema = z.object({
   /** What counts: the staff's correction if there is one, else `uploadedSteps`. */
   steps: z.int(),
   uploadedSteps: z.int(),
-  correction: z.object({steps: z.int(), reason: z.string()}).nullable(),
+  correction: dayCorrectionSchema.nullable(),
   distanceKm: z.number(),
   kcal: z.int(),
   savingsYen: z.int(),
@@ -58,6 +95,8 @@ export const dailyRecordSchema = z.object({
   syncState: z.literal('synced'),
 });
 export type DailyRecord = z.infer<typeof dailyRecordSchema>;
+
+export const historyQuerySchema = z.object({from: skippable(daySchema)});
 
 export const historySchema = z.object({records: z.array(dailyRecordSchema)});
 

@@ -24,3 +24,6 @@ export interface RecordTables {
     updatedAt: Instant;
   };
 }
+
+export type StepRow = RecordTables['records'];
+export type WeightRow = RecordTables['weights'];
