@@ -1,0 +1,76 @@
+import {nicknameSchema, REVIEW_STEPS} from '@village-walk/core';
+import {TODAY, townPerTest} from '../testing/town';
+import {ensureDemoTown} from './demoTown';
+import {seedWalkers} from './seed';
+
+const town = townPerTest();
+const all = table => town.db.selectFrom(table).selectAll().execute();
+
+describe('seed', () => {
+  test('gives each walker skewed steps on the days ending today', async () => {
+    await seedWalkers(town.context, {walkers: 1001, days: 3});
+    const records = await all('records');
+    expect(records).toHaveLength(3003);
+    expect(new Set(records.map(record => record.date))).toEqual(
+      new Set(['2027-01-11', '2027-01-12', TODAY]),
+    );
+    const steps = records.map(record => record.steps).sort((a, b) => a - b);
+    expect(steps[0]).toBeGreaterThan(0);
+    expect(steps[2970]).toBeGreaterThan(3 * steps[1500]);
+    for (const {nickname} of await all('walkers')) {
+      expect(nicknameSchema.parse(nickname)).toBe(nickname);
+    }
+  });
+
+  test('replaces an earlier seed, and can fill years', async () => {
+    await seedWalkers(town.context, {walkers: 50, days: 2});
+    await seedWalkers(town.context, {walkers: 2, days: 800});
+    expect(await all('walkers')).toHaveLength(2);
+    expect(await all('groups')).toHaveLength(1);
+    expect(await all('records')).toHaveLength(1600);
+  });
+
+  test('refuses a database that has a real walker', async () => {
+    await town.addWalker();
+    await expect(
+      seedWalkers(town.context, {walkers: 5, days: 1}),
+    ).rejects.toThrow('real walkers');
+    expect(await all('walkers')).toHaveLength(1);
+  });
+});
+
+describe('the demo town', () => {
+  test('is labelled, and has a group to join and a day to review', async () => {
+    const {groups} = await ensureDemoTown(town.context);
+    const config = await town.call('GET', '/config');
+    expect(config.body.municipalityName).toMatch('Sample');
+    const visitor = await town.addWalker();
+    const joined = await visitor.call('POST', '/groups/join', {
+      code: groups[0].joinCode,
+    });
+    expect(joined.body.group.memberCount).toBeGreaterThan(3);
+    const records = await all('records');
+    expect(records.filter(day => day.steps >= REVIEW_STEPS)).toContainEqual(
+      expect.objectContaining({date: '2027-01-12'}),
+    );
+  });
+
+  test('catches up on a later start, and leaves visitors as they are', async () => {
+    const first = await ensureDemoTown(town.context);
+    const visitor = await town.addWalker();
+    town.time.now = Date.parse('2027-02-03T12:00:00+09:00');
+    expect(await ensureDemoTown(town.context)).toEqual(first);
+    const read = async url => (await visitor.call('GET', url)).body;
+    expect(
+      await read('/rankings?scope=individual-all&period=day'),
+    ).toMatchObject({periodStart: '2027-02-03', total: 120, me: null});
+    expect(await read('/events?month=2027-02')).toHaveLength(4);
+  });
+
+  test('refuses a town that staff have begun to set up', async () => {
+    const staff = await town.addStaff();
+    await staff('POST', '/areas', {name: 'Harbour'});
+    await expect(ensureDemoTown(town.context)).rejects.toThrow('real town');
+    expect(await all('walkers')).toEqual([]);
+  });
+});

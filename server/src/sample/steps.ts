@@ -1,0 +1,57 @@
+import {
+  type Day,
+  daysBetween,
+  listDays,
+  REVIEW_STEPS,
+  shiftDay,
+} from '@village-walk/core';
+import {sql} from 'kysely';
+import type {Clock} from '../clock';
+import type {Db} from '../db/connect';
+import {walkerSlices} from '../db/slices';
+
+const DAYS_PER_STATEMENT = 366;
+
+// The database makes the figures from each walker's id and the day's number,
+// so millions of rows never pass through JavaScript.
+
+/** From 0 to 999, fixed for a walker. */
+const keenness = sql`(cast(id as bigint) * 7919 % 1000)`;
+/** About 5,000 for the middle walker, with a long tail up to 17,000. */
+const habit = sql`(1500 + 6 * ${keenness}
+  + ${keenness} * ${keenness} * ${keenness} * ${keenness} / 100000000)`;
+/** From 0 to about a million, new for each walker and day. */
+const luck = sql`((cast(id as bigint) * 48271 % 1000003 + 1) * salt % 1000003)`;
+/** 40% to 160% of the habit, and once in 20,000 days an unlikely figure. */
+const steps = sql`${habit} * (400 + ${luck} % 1200) / 1000
+  + case when ${luck} % 20000 = 1 then ${sql.lit(REVIEW_STEPS)} else 0 end`;
+
+function dayRow(day: Day) {
+  const salt = (daysBetween('1900-01-01', day) ** 3 % 999_983) + 1;
+  return sql`(${day}, cast(${salt} as integer))`;
+}
+
+/** Fills in every synthetic walker's steps for the days that end today. */
+export async function addSampleSteps(
+  db: Db,
+  clock: Clock,
+  dayCount: number,
+): Promise<void> {
+  const today = clock.today();
+  const days = listDays(shiftDay(today, 1 - dayCount), today).map(dayRow);
+  for await (const {first, last} of walkerSlices(db)) {
+    for (let at = 0; at < days.length; at += DAYS_PER_STATEMENT) {
+      await sql`
+        with days (date, salt) as (
+          values ${sql.join(days.slice(at, at + DAYS_PER_STATEMENT))}
+        )
+        insert into records
+          ("walkerId", date, steps, "uploadedSteps", "updatedAt")
+        select id, date, ${steps}, ${steps}, cast(${clock.now()} as bigint)
+        from walkers cross join days
+        where id between ${first} and ${last} and synthetic = 1
+        order by id
+        on conflict do nothing`.execute(db);
+    }
+  }
+}
