@@ -1,0 +1,50 @@
+import {type User, userSchema} from '@village-walk/core';
+import {useRef} from 'react';
+import {z} from 'zod';
+import {create} from 'zustand';
+import {createPersistedStore} from './persisted';
+
+export type SignedOutReason = 'revoked' | 'deleted';
+
+interface Account {
+  /**
+   * `locked`: the keychain or storage cannot be read for now.
+   * `resuming`: there is a token, and the profile has yet to be downloaded.
+   */
+  phase: 'starting' | 'locked' | 'signedOut' | 'resuming' | 'signedIn';
+  signedOutReason: SignedOutReason | null;
+}
+
+export const useAccount = create<Account>(() => ({
+  phase: 'starting',
+  signedOutReason: null,
+}));
+
+const useProfile = createPersistedStore(
+  'profile',
+  z.object({user: userSchema.nullable()}),
+  {user: null},
+);
+
+export const findUser = (): User | null => useProfile.getState().user;
+
+export function getUser(): User {
+  const user = findUser();
+  if (!user) {
+    throw new Error('Nobody is signed in');
+  }
+  return user;
+}
+
+export function setUser(user: User): void {
+  useProfile.setState({user});
+  useAccount.setState({phase: 'signedIn', signedOutReason: null});
+}
+
+/** For signed-in screens, which may draw once more while a sign-out closes them. */
+export function useUser(): User {
+  const latest = useRef<User>(null);
+  latest.current =
+    useProfile(state => state.user) ?? latest.current ?? getUser();
+  return latest.current;
+}

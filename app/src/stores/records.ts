@@ -1,0 +1,87 @@
+import {
+  dayCorrectionSchema,
+  daySchema,
+  type Month,
+  monthSchema,
+} from '@village-walk/core';
+import {produce} from 'immer';
+import {z} from 'zod';
+import {createSplitStore} from './persisted';
+
+const byDay = <Value extends z.ZodType>(value: Value) =>
+  z.record(daySchema, value);
+
+const weightEditSchema = z.object({
+  /** Null is a Delete. */
+  weightKg: z.number().nullable(),
+  editOrder: z.number(),
+});
+export type WeightEdit = z.infer<typeof weightEditSchema>;
+
+/** The server's message. A value that has one is not sent again. */
+const refusal = z.string().optional();
+
+const serverMonthSchema = z.object({
+  steps: byDay(z.number()),
+  weights: byDay(weightEditSchema),
+});
+
+const indexSchema = z.object({
+  ownerId: z.string().nullable(),
+  storedMonths: z.array(monthSchema),
+  corrections: byDay(dayCorrectionSchema),
+  unsentSteps: byDay(z.object({steps: z.int().positive(), refusal})),
+  unsentWeights: byDay(weightEditSchema.extend({refusal})),
+  /** The moments that each recent day's count covers. */
+  spans: byDay(z.object({startsAt: z.int(), endsAt: z.int()})),
+  /** The last good read of the health store whose steps reached the server. */
+  readThrough: daySchema.nullable(),
+  /** Null until the whole history has been downloaded. */
+  cursor: z.int().nonnegative().nullable(),
+});
+
+/** A copy of what the server holds, and what the phone has yet to add to it. */
+export type Ledger = Omit<z.infer<typeof indexSchema>, 'storedMonths'> & {
+  months: Record<Month, z.infer<typeof serverMonthSchema>>;
+};
+
+const EMPTY_INDEX: z.infer<typeof indexSchema> = {
+  ownerId: null,
+  storedMonths: [],
+  corrections: {},
+  unsentSteps: {},
+  unsentWeights: {},
+  spans: {},
+  readThrough: null,
+  cursor: null,
+};
+
+const INDEX_KEY = 'records';
+const monthKey = (month: Month) => `records/${month}`;
+
+export const useRecords = createSplitStore<Ledger>({
+  fromDocuments(read) {
+    const {storedMonths, ...index} =
+      read(INDEX_KEY, indexSchema) ?? EMPTY_INDEX;
+    const ledger: Ledger = {...index, months: {}};
+    for (const month of storedMonths) {
+      const days = read(monthKey(month), serverMonthSchema);
+      if (days) {
+        ledger.months[month] = days;
+      } else {
+        ledger.cursor = null;
+      }
+    }
+    return ledger;
+  },
+  toDocuments: ({months, ...index}) => ({
+    [INDEX_KEY]: {...index, storedMonths: Object.keys(months)},
+    ...Object.fromEntries(
+      Object.entries(months).map(([month, days]) => [monthKey(month), days]),
+    ),
+  }),
+});
+
+/** `change` edits a draft; the months that it leaves alone are not rewritten. */
+export const changeRecords = (change: (ledger: Ledger) => void): void =>
+  useRecords.setState(produce(useRecords.getState(), change), true);

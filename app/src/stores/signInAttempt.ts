@@ -1,0 +1,10 @@
+import {requestIdSchema} from '@village-walk/core';
+import {z} from 'zod';
+import {createPersistedStore} from './persisted';
+
+/** On disk, so that a lost reply can be asked for again after a restart. */
+export const useSignInAttempt = createPersistedStore(
+  'signInAttempt',
+  z.object({requestId: requestIdSchema.nullable()}),
+  {requestId: null},
+);
