@@ -17,8 +17,9 @@ export interface Board {
 export const NONE = -1;
 
 // Steps and entrant share one sort key, because a sort without a comparator is
-// several times faster. A month's steps times this is still a safe integer.
-const MAX_ENTRANTS = 2 ** 30;
+// several times faster. Keys stay exact for 16 million walkers of 500 million
+// steps each.
+const MAX_ENTRANTS = 2 ** 24;
 
 /** Ranks everyone in a single list. Ties keep the entrants' own order. */
 export function rankAll(steps: Int32Array): Board {
