@@ -1,0 +1,196 @@
+export const en = {
+  title: 'Settings',
+  yourData: 'Your data',
+  profile: {
+    title: 'Edit profile and goal',
+    goal: 'Daily goal (steps)',
+    goalLine: 'Goal: {{steps}}',
+    heightHint: 'A new height also changes past distances and calories.',
+    checkFields: 'Not saved yet. Please correct the marked entries above.',
+  },
+  visibility: {
+    label: 'Show my name in rankings',
+    detail: 'When off, you appear as “Anonymous walker”.',
+  },
+  events: {label: 'Event notices', detail: 'Show the next event on Home.'},
+  language: {title: 'Language', device: 'Same as this phone'},
+  group: {
+    title: 'Group',
+    none: 'Not in a group',
+    intro:
+      'Walk together with your company or club. Ask a member or the municipal office for the group’s code.',
+    code: 'Group code',
+    find: 'Find group',
+    members: 'Members: {{members}}',
+    joinQuestion: 'Join {{name}}?',
+    joinEffect:
+      'Members: {{members}}. They will see your steps in the group’s ranking.',
+    join: 'Join',
+    invite: 'Invite someone',
+    leave: 'Leave group',
+    leaveQuestion: 'Leave {{name}}?',
+    leaveEffect:
+      'Your steps will no longer count for the group. Your own records stay, and you can join again with the code.',
+    confirmLeave: 'Leave',
+  },
+  support: {
+    title: 'Help',
+    hint: 'When you contact the municipal office, give this number so that staff can find your account.',
+    number: 'Support number',
+  },
+  transfer: {
+    title: 'Data transfer',
+    intro:
+      'Changing phones? A transfer code takes your profile, group, tour and all your records to the new one.',
+    code: 'Transfer code',
+    pin: 'PIN',
+    pinHint:
+      'Choose any {{digits}} digits. You will enter them on the new phone.',
+    issue: 'Issue transfer code',
+    terms:
+      'A code works once, within {{hours}} hours. A new code cancels any earlier one.',
+    validUntil: 'Valid until {{moment}}.',
+    steps: [
+      'Write down the code and PIN. They are not shown again.',
+      'Install this app on the new phone and tap “Restore from transfer code”.',
+      'Enter the code and PIN. This phone is then signed out.',
+    ],
+    keepSecret:
+      'Anyone with both can take over your account. Do not tell them to anyone.',
+  },
+  delete: {
+    title: 'Delete account',
+    effect:
+      'Your profile, steps, weights and tour are erased from the server and from this phone, and you leave your group and the rankings.',
+    kept: 'The steps in your phone’s own health app stay as they are.',
+    changingPhones: 'Only changing phones? You can take your records along.',
+    start: 'Delete my account',
+    question: 'Delete everything?',
+    final: 'Your account and records cannot be brought back.',
+    confirm: 'Delete for good',
+  },
+  privacy: {
+    title: 'Privacy notice',
+    contact: 'Contact',
+    purpose: {
+      title: 'How your data is used',
+      text: 'The municipality uses it to run this walking programme: your records, the rankings and statistics on participation. The app reads only steps from your phone’s health data, uses no location, shows no advertising and talks only to the municipality’s server.',
+    },
+    sent: {
+      title: 'What is sent to the municipality',
+      text: 'Your nickname, birth year, sex, height, area and group; your daily steps, starting with the last {{days}} days; any weight that you enter; and your goal, tour progress and cheers.',
+    },
+    walkers: {
+      title: 'What other walkers see',
+      text: 'Your nickname, steps and rank in the overall, area and group rankings, and cheers that you send them. Never your birth year, sex, height, weight or calories.',
+    },
+    staff: {
+      title: 'What staff see',
+      text: 'Staff can look up your profile and daily steps, to answer questions and keep the rankings fair. Their screens never show your weight or calories.',
+    },
+    choices: {
+      title: 'Your choices',
+      text: 'In Settings you can hide your name in the rankings, or delete your account, which erases your data from the server and this phone. Copies may remain in the municipality’s backups until those are discarded. You can withdraw access to steps in your phone’s settings at any time.',
+    },
+  },
+};
+
+export const ja: typeof en = {
+  title: '設定',
+  yourData: 'データの管理',
+  profile: {
+    title: 'プロフィールと目標',
+    goal: '1日の目標（歩）',
+    goalLine: '目標 {{steps}}',
+    heightHint: '身長を変えると、過去の距離とカロリーも計算し直します。',
+    checkFields: 'まだ保存されていません。上の入力欄の案内をご確認ください。',
+  },
+  visibility: {
+    label: 'ランキングに名前を表示',
+    detail: 'オフにすると「匿名ウォーカー」と表示されます。',
+  },
+  events: {
+    label: 'イベントのお知らせ',
+    detail: '次のイベントをホームに表示します。',
+  },
+  language: {title: '言語（Language）', device: '端末の設定に合わせる'},
+  group: {
+    title: 'グループ',
+    none: '参加していません',
+    intro:
+      '会社やサークルの仲間といっしょに歩きましょう。コードは、メンバーか自治体の窓口におたずねください。',
+    code: 'グループコード',
+    find: 'グループを探す',
+    members: 'メンバー {{members}}人',
+    joinQuestion: '「{{name}}」に参加しますか？',
+    joinEffect:
+      'メンバーは{{members}}人です。参加すると、グループ内のランキングにあなたの歩数が表示されます。',
+    join: '参加する',
+    invite: '仲間を招待する',
+    leave: 'グループを抜ける',
+    leaveQuestion: '「{{name}}」を抜けますか？',
+    leaveEffect:
+      'あなたの歩数はグループに数えられなくなります。ご自分の記録は残り、コードがあればまた参加できます。',
+    confirmLeave: '抜ける',
+  },
+  support: {
+    title: 'お困りのときは',
+    hint: '自治体の窓口へのお問い合わせの際は、この番号をお伝えください。',
+    number: 'お問い合わせ番号',
+  },
+  transfer: {
+    title: 'データの引き継ぎ',
+    intro:
+      '機種変更のときは、引き継ぎコードで、プロフィール、グループ、日本一周とすべての記録を新しい端末に移せます。',
+    code: '引き継ぎコード',
+    pin: '暗証番号',
+    pinHint:
+      'お好きな数字{{digits}}桁を決めてください。新しい端末で入力します。',
+    issue: '引き継ぎコードを発行',
+    terms:
+      'コードは{{hours}}時間以内に1回だけ使えます。新しく発行すると、前のコードは使えなくなります。',
+    validUntil: '{{moment}} まで有効です。',
+    steps: [
+      'コードと暗証番号をメモしてください。この画面を閉じると、もう表示できません。',
+      '新しい端末にこのアプリを入れ、「引き継ぎコードで復元」を押します。',
+      'コードと暗証番号を入力します。復元すると、この端末では使えなくなります。',
+    ],
+    keepSecret:
+      'この2つがあれば、誰でもアカウントを引き継げます。ほかの人には教えないでください。',
+  },
+  delete: {
+    title: 'アカウントの削除',
+    effect:
+      'プロフィール、歩数、体重、日本一周の記録を、サーバーとこの端末から消去します。グループとランキングからも外れます。',
+    kept: '端末の健康管理アプリにある歩数は、そのまま残ります。',
+    changingPhones: '機種変更なら、削除せずに記録を引き継げます。',
+    start: 'アカウントを削除する',
+    question: '本当に削除しますか？',
+    final: '削除したアカウントと記録は、元に戻せません。',
+    confirm: '完全に削除する',
+  },
+  privacy: {
+    title: '個人情報の取り扱い',
+    contact: 'お問い合わせ先',
+    purpose: {
+      title: '利用の目的',
+      text: '自治体が、記録の保存、ランキング、参加状況の統計など、このウォーキング事業の運営に利用します。端末の健康データから読み取るのは歩数だけです。位置情報は使わず、広告もありません。通信先は自治体のサーバーだけです。',
+    },
+    sent: {
+      title: '自治体に送られる情報',
+      text: 'ニックネーム、生まれた年、性別、身長、地区、グループ、毎日の歩数（直近{{days}}日分から）、入力した体重、目標、日本一周の進み具合、応援の記録です。',
+    },
+    walkers: {
+      title: 'ほかの参加者に見える情報',
+      text: '全体・地区・グループのランキングでのニックネーム、歩数、順位と、その方に送った応援です。生まれた年、性別、身長、体重、カロリーは見えません。',
+    },
+    staff: {
+      title: '職員に見える情報',
+      text: 'お問い合わせへの対応と公正なランキングのため、職員はプロフィールと毎日の歩数を確認できます。体重とカロリーは、職員の画面にも表示されません。',
+    },
+    choices: {
+      title: 'ご自分で選べること',
+      text: '設定から、ランキングで名前を隠したり、アカウントを削除したりできます。削除すると、サーバーとこの端末からデータが消えます。自治体のバックアップには、廃棄されるまで残ることがあります。歩数の読み取りは、端末の設定でいつでも止められます。',
+    },
+  },
+};

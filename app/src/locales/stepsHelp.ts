@@ -1,0 +1,131 @@
+export const en = {
+  title: 'Steps not counting?',
+  remedy: 'How to fix it',
+  check: 'Check again',
+  ready: {
+    title: 'Your steps are being read',
+    message: 'The app shows the same total as your phone’s health app.',
+  },
+  unavailable: {
+    title: 'This device has no step data',
+    message:
+      'Some tablets and older phones cannot share steps. Weight and events still work. To count steps, move to another phone with Data transfer in Settings.',
+  },
+  readFailed: {
+    title: 'The phone’s health data did not answer',
+    message:
+      'Your saved steps are safe. Wait a few minutes and check again. If this goes on, restart the phone.',
+  },
+  needsInstall: {
+    title: 'Health Connect is missing or out of date',
+    message: 'Android shares steps through Google’s free Health Connect app.',
+    steps: [
+      'Open Google Play with the button below.',
+      'Tap Install or Update, then come back here.',
+    ],
+    button: 'Open Google Play',
+  },
+  denied: {
+    title: 'Reading steps is not allowed',
+    message: 'The app needs your permission before it can show steps.',
+    steps: [
+      'Tap the button below and allow Steps.',
+      'If Health Connect opens instead, tap App permissions, then Village Walk, and turn on Steps.',
+    ],
+    button: 'Allow reading steps',
+  },
+  noSource: {
+    title: 'No app is recording steps',
+    message: 'Reading is allowed, but Health Connect holds no steps yet.',
+    steps: [
+      'Install a step counter, such as Fitbit or Samsung Health, if you have none.',
+      'In Health Connect, tap App permissions, choose that app and allow it to write Steps.',
+      'Walk a little, then come back here.',
+    ],
+    button: 'Open Health Connect',
+  },
+  noStepsFound: {
+    title: 'No steps found',
+    message:
+      'Either reading steps is not allowed, or the iPhone is not recording them. It does not tell apps which.',
+    steps: [
+      'In the Health app, tap your picture at the top right, then Apps, then Village Walk, and turn on Steps.',
+      'In the iPhone’s Settings, open Privacy & Security, then Motion & Fitness, and turn on Fitness Tracking.',
+    ],
+    button: 'Open the Health app',
+  },
+  tips: {
+    title: 'If the count looks low',
+    carry:
+      'The phone counts only while you carry it. Power saving can pause a step counter.',
+    watch: 'Steps from a watch arrive once the watch’s own app has synced.',
+    late: 'Late steps are not lost: each sync reads the last {{days}} days again.',
+  },
+};
+
+export const ja: typeof en = {
+  title: '歩数が増えないときは',
+  remedy: '直し方',
+  check: 'もう一度確認する',
+  ready: {
+    title: '歩数は読み取れています',
+    message: '端末の健康管理アプリと同じ合計を表示しています。',
+  },
+  unavailable: {
+    title: 'この端末には歩数のデータがありません',
+    message:
+      '一部のタブレットや古い機種では、歩数を読み取れません。体重の記録とイベントは使えます。歩数を数えるには、設定の「データの引き継ぎ」で別の端末に移してください。',
+  },
+  readFailed: {
+    title: '健康データを読み取れませんでした',
+    message:
+      '保存済みの歩数は消えていません。数分待ってから、もう一度確認してください。直らないときは、端末を再起動してください。',
+  },
+  needsInstall: {
+    title: 'ヘルスコネクトの準備が必要です',
+    message:
+      'Androidでは、Googleの無料アプリ「ヘルスコネクト」から歩数を読み取ります。',
+    steps: [
+      '下のボタンでGoogle Playを開きます。',
+      '「インストール」か「更新」を押して、この画面に戻ります。',
+    ],
+    button: 'Google Playを開く',
+  },
+  denied: {
+    title: '歩数の読み取りが許可されていません',
+    message: '歩数を表示するには、許可が必要です。',
+    steps: [
+      '下のボタンを押して、「歩数」を許可します。',
+      'ヘルスコネクトが開いたときは、「アプリの権限」から「まちウォーク」を選び、「歩数」をオンにします。',
+    ],
+    button: '読み取りを許可する',
+  },
+  noSource: {
+    title: '歩数を記録するアプリがありません',
+    message:
+      '読み取りは許可されていますが、ヘルスコネクトにまだ歩数がありません。',
+    steps: [
+      '歩数計アプリ（Fitbit、Samsung Healthなど）がなければ、インストールします。',
+      'ヘルスコネクトの「アプリの権限」でそのアプリを選び、「歩数」の書き込みを許可します。',
+      '少し歩いてから、この画面に戻ります。',
+    ],
+    button: 'ヘルスコネクトを開く',
+  },
+  noStepsFound: {
+    title: '歩数が見つかりません',
+    message:
+      '読み取りが許可されていないか、iPhoneが歩数を記録していません。どちらなのかは、アプリからはわかりません。',
+    steps: [
+      '「ヘルスケア」で右上の丸い写真を押し、「アプリ」から「まちウォーク」を選んで、「歩数」をオンにします。',
+      'iPhoneの「設定」で「プライバシーとセキュリティ」の「モーションとフィットネス」を開き、「フィットネス・トラッキング」をオンにします。',
+    ],
+    button: 'ヘルスケアを開く',
+  },
+  tips: {
+    title: '歩数が少ないと感じたら',
+    carry:
+      '端末を持ち歩いている間だけ数えます。省電力モードでは、歩数計が止まることがあります。',
+    watch: '腕時計の歩数は、腕時計のアプリが同期したあとに届きます。',
+    late: '同期のたびに直近{{days}}日分を読み直すので、遅れて届いた歩数も反映されます。',
+  },
+};

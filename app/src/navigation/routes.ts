@@ -1,0 +1,42 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Day, TownEvent} from '@village-walk/core';
+
+export type TabRoutes = {
+  Home: undefined;
+  Records: undefined;
+  Tour: undefined;
+  Rankings: undefined;
+  Events: undefined;
+};
+
+export type Routes = {
+  StartUp: undefined;
+  Welcome: undefined;
+  SignUp: undefined;
+  Restore: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Calories: undefined;
+  Savings: undefined;
+  DayDetail: {date: Day};
+  EventDetail: {event: TownEvent};
+  Settings: undefined;
+  EditProfile: undefined;
+  Group: undefined;
+  Language: undefined;
+  StepsHelp: undefined;
+  Transfer: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

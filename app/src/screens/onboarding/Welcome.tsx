@@ -1,0 +1,89 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {Card} from '../../components/Card';
+import {Notice} from '../../components/Notice';
+import {PillButton} from '../../components/PillButton';
+import {Point} from '../../components/Point';
+import {Screen} from '../../components/Screen';
+import {useFreshTown} from '../../hooks/useFreshTown';
+import {useLanguage} from '../../hooks/useLanguage';
+import type {ScreenProps} from '../../navigation/routes';
+import {useAccount} from '../../stores/account';
+import {useSettings} from '../../stores/settings';
+import {colors, HEADING_MAX_SCALE, space} from '../../theme';
+import {TownScene} from './TownScene';
+
+export function Welcome({navigation}: ScreenProps<'Welcome'>) {
+  const {t} = useTranslation();
+  const otherLanguage = useLanguage() === 'ja' ? 'en' : 'ja';
+  const town = useFreshTown().config?.municipalityName;
+  const reason = useAccount(account => account.signedOutReason);
+  return (
+    <Screen
+      footer={
+        <PillButton
+          label={t('onboarding.welcome.start')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      }>
+      {reason && (
+        <Notice
+          tone={reason === 'deleted' ? 'success' : 'warning'}
+          message={t(`onboarding.signedOut.${reason}`)}
+        />
+      )}
+      <View style={styles.hero}>
+        <TownScene />
+        <Text
+          variant="headlineLarge"
+          role="heading"
+          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          style={styles.name}>
+          {t('common.appName')}
+        </Text>
+        <Text style={styles.tagline}>
+          {town
+            ? t('onboarding.welcome.official', {town})
+            : t('onboarding.welcome.tagline')}
+        </Text>
+      </View>
+      <Card>
+        <Point icon="shoe-print" text={t('onboarding.welcome.steps')} />
+        <Point icon="crown" text={t('onboarding.welcome.together')} />
+        <Point icon="image-filter-hdr" text={t('onboarding.welcome.tour')} />
+      </Card>
+      <View>
+        <PillButton
+          kind="secondary"
+          label={t('onboarding.restore.open')}
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <View style={styles.links}>
+          <PillButton
+            kind="plain"
+            label={t('settings.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <PillButton
+            kind="plain"
+            label={t('common.languageName', {lng: otherLanguage})}
+            onPress={() => useSettings.setState({language: otherLanguage})}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingTop: space.lg,
+  },
+  name: {textAlign: 'center', color: colors.navy},
+  tagline: {textAlign: 'center', color: colors.secondaryText},
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+});

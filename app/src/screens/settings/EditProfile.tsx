@@ -1,0 +1,91 @@
+import {
+  dailyGoalSchema,
+  NICKNAME_LENGTH,
+  profileSchema,
+} from '@village-walk/core';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LeaveGuard} from '../../components/LeaveGuard';
+import {Notice} from '../../components/Notice';
+import {PillButton} from '../../components/PillButton';
+import {AreaField} from '../../components/profile/AreaField';
+import {BirthYearField} from '../../components/profile/BirthYearField';
+import {SexField} from '../../components/profile/SexField';
+import {areaChoiceSchema, OUTSIDE_AREA} from '../../components/profile/values';
+import {Screen} from '../../components/Screen';
+import {TextField} from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
+import type {ScreenProps} from '../../navigation/routes';
+import {useUser} from '../../stores/account';
+import {updateProfile} from '../../tasks/account';
+
+const formSchema = profileSchema.extend({
+  areaId: areaChoiceSchema,
+  dailyGoal: dailyGoalSchema,
+});
+
+export function EditProfile({navigation}: ScreenProps<'EditProfile'>) {
+  const {t} = useTranslation();
+  const user = useUser();
+  const [saved, setSaved] = useState(false);
+  const form = useForm(
+    formSchema,
+    {
+      nickname: user.nickname,
+      dailyGoal: String(user.dailyGoal),
+      heightCm: String(user.heightCm),
+      areaId: user.areaId ?? OUTSIDE_AREA,
+      birthYear: String(user.birthYear),
+      sex: user.sex,
+    },
+    async profile => {
+      await updateProfile(profile);
+      setSaved(true);
+    },
+  );
+
+  // Leaves only after a render has lowered the guard.
+  useEffect(() => {
+    if (saved) {
+      navigation.goBack();
+    }
+  }, [navigation, saved]);
+
+  const blocked = form.submitCount > 0 && !form.isValid;
+  return (
+    <Screen title={t('settings.profile.title')}>
+      <TextField
+        form={form}
+        name="nickname"
+        label={t('onboarding.fields.nickname')}
+        hint={t('onboarding.fields.nicknameHint', NICKNAME_LENGTH)}
+      />
+      <TextField
+        form={form}
+        name="dailyGoal"
+        label={t('settings.profile.goal')}
+        inputMode="numeric"
+      />
+      <TextField
+        form={form}
+        name="heightCm"
+        label={t('onboarding.fields.height')}
+        hint={t('settings.profile.heightHint')}
+        inputMode="decimal"
+      />
+      <AreaField form={form} />
+      <BirthYearField form={form} />
+      <SexField form={form} />
+      <Notice
+        tone="error"
+        message={blocked ? t('settings.profile.checkFields') : form.failure}
+      />
+      <PillButton
+        label={t('common.save')}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <LeaveGuard unsaved={form.dirty && !saved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import {groupJoinSchema, type GroupPreview} from '@village-walk/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {Card} from '../../components/Card';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {IconDisc} from '../../components/IconDisc';
+import {LeaveGuard} from '../../components/LeaveGuard';
+import {Notice} from '../../components/Notice';
+import {PillButton} from '../../components/PillButton';
+import {CODE_INPUT, TextField} from '../../components/TextField';
+import {useForm} from '../../hooks/useForm';
+import {useTask} from '../../hooks/useTask';
+import {joinGroup, previewGroup} from '../../tasks/account';
+
+export function JoinGroup() {
+  const {t} = useTranslation();
+  const [found, setFound] = useState<GroupPreview & {code: string}>();
+  const join = useTask(joinGroup);
+  const form = useForm(groupJoinSchema, {code: ''}, async ({code}) => {
+    join.clearError();
+    setFound({...(await previewGroup(code)), code});
+  });
+  return (
+    <>
+      <Card>
+        <IconDisc icon="account-group" />
+        <Text>{t('settings.group.intro')}</Text>
+        <TextField
+          form={form}
+          name="code"
+          label={t('settings.group.code')}
+          onSubmitEditing={form.submitForm}
+          {...CODE_INPUT}
+        />
+      </Card>
+      <Notice tone="error" message={form.failure} />
+      <PillButton
+        label={t('settings.group.find')}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      {found && (
+        <ConfirmDialog
+          visible
+          title={t('settings.group.joinQuestion', {name: found.name})}
+          message={t('settings.group.joinEffect', {members: found.memberCount})}
+          confirmLabel={t('settings.group.join')}
+          busy={join.busy}
+          error={join.error}
+          onConfirm={() => join.run(found.code)}
+          onCancel={() => setFound(undefined)}
+        />
+      )}
+      <LeaveGuard unsaved={form.dirty} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import {SYNC_WINDOW_DAYS} from '@village-walk/core';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {Card} from '../../components/Card';
+import {Screen} from '../../components/Screen';
+import {useFreshTown} from '../../hooks/useFreshTown';
+import {useLanguage} from '../../hooks/useLanguage';
+
+const SECTIONS = ['purpose', 'sent', 'walkers', 'staff', 'choices'] as const;
+
+export function Privacy() {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {config} = useFreshTown();
+  const notices = config?.privacyNotice;
+  // The town's own terms bind, so they are shown even in the other language.
+  const townNotice = notices && (notices[language] || notices.ja || notices.en);
+  return (
+    <Screen title={t('settings.privacy.title')}>
+      {!!townNotice && (
+        <Card>
+          <Text selectable>{townNotice}</Text>
+        </Card>
+      )}
+      {!notices?.[language] &&
+        SECTIONS.map(section => (
+          <Card key={section} title={t(`settings.privacy.${section}.title`)}>
+            <Text>
+              {t(`settings.privacy.${section}.text`, {days: SYNC_WINDOW_DAYS})}
+            </Text>
+          </Card>
+        ))}
+      {!!config?.contact && (
+        <Card title={t('settings.privacy.contact')}>
+          <Text selectable>{config.contact}</Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}

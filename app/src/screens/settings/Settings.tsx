@@ -1,0 +1,106 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {Card} from '../../components/Card';
+import {CodeDisplay} from '../../components/CodeDisplay';
+import {Notice} from '../../components/Notice';
+import {Row, SwitchRow} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {useFreshTown} from '../../hooks/useFreshTown';
+import {useTask} from '../../hooks/useTask';
+import type {ScreenProps} from '../../navigation/routes';
+import {useUser} from '../../stores/account';
+import {useSettings} from '../../stores/settings';
+import {updateProfile} from '../../tasks/account';
+import {setEventNotices} from '../../tasks/events';
+import {space} from '../../theme';
+import {ProfileCard} from './ProfileCard';
+
+export function Settings({navigation}: ScreenProps<'Settings'>) {
+  const {t} = useTranslation();
+  const user = useUser();
+  const {config} = useFreshTown();
+  const notificationsOn = useSettings(settings => settings.notificationsOn);
+  const visibility = useTask(updateProfile);
+  return (
+    <Screen title={t('settings.title')}>
+      <ProfileCard />
+      <View style={styles.rows}>
+        <Row
+          icon="account-group"
+          label={t('settings.group.title')}
+          detail={user.group?.name ?? t('settings.group.none')}
+          onPress={() => navigation.navigate('Group')}
+        />
+        <SwitchRow
+          icon="crown"
+          label={t('settings.visibility.label')}
+          detail={t('settings.visibility.detail')}
+          value={user.showInRanking}
+          busy={visibility.busy}
+          onChange={showInRanking => visibility.run({showInRanking})}
+        />
+        <Notice tone="error" message={visibility.error} />
+        <SwitchRow
+          icon="bell"
+          label={t('settings.events.label')}
+          detail={t('settings.events.detail')}
+          value={notificationsOn}
+          onChange={setEventNotices}
+        />
+        <Row
+          icon="translate"
+          label={t('settings.language.title')}
+          detail={t('common.languageName')}
+          onPress={() => navigation.navigate('Language')}
+        />
+      </View>
+      <View style={styles.rows}>
+        <Text variant="titleMedium" role="heading">
+          {t('settings.yourData')}
+        </Text>
+        <Row
+          icon="shield-check"
+          label={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <Row
+          icon="cellphone-arrow-down"
+          label={t('settings.transfer.title')}
+          onPress={() => navigation.navigate('Transfer')}
+        />
+        <Row
+          icon="account-remove"
+          label={t('settings.delete.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </View>
+      <View style={styles.rows}>
+        <Text variant="titleMedium" role="heading">
+          {t('settings.support.title')}
+        </Text>
+        <Row
+          icon="help-circle"
+          label={t('stepsHelp.title')}
+          onPress={() => navigation.navigate('StepsHelp')}
+        />
+        <Card>
+          {!!config?.contact && (
+            <Text selectable variant="titleSmall">
+              {config.contact}
+            </Text>
+          )}
+          <Text>{t('settings.support.hint')}</Text>
+          <CodeDisplay
+            label={t('settings.support.number')}
+            code={user.supportNumber}
+          />
+        </Card>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: {gap: space.md, paddingBottom: space.sm},
+});
