@@ -1,0 +1,80 @@
+import {type Day, PERIODS, periodStart} from '@village-walk/core';
+import {useTranslation} from 'react-i18next';
+import type {RankingList} from '../../stores/rankings';
+import {useToday} from '../../stores/today';
+import {Pager} from '../Pager';
+import {Segments} from '../Segments';
+import {kindOf, ranksTeams, useRankingWording} from './wording';
+
+const KINDS = ['individual', 'group', 'area'] as const;
+const CIRCLES = [
+  'individual-all',
+  'individual-group',
+  'individual-area',
+] as const;
+
+interface Props {
+  list: RankingList;
+  /** The first day of the result in view, which offline may be an old one. */
+  shownFrom: Day | undefined;
+  onChange: (list: RankingList) => void;
+}
+
+export function ListChooser({list, shownFrom, onChange}: Props) {
+  const {t} = useTranslation();
+  const {dates} = useRankingWording();
+  const chosenFrom = periodStart(
+    list.period,
+    useToday(),
+    list.previous ? -1 : 0,
+  );
+  return (
+    <>
+      <Segments
+        label={t('rankings.kind')}
+        options={KINDS.map(value => ({
+          value,
+          label: t(`rankings.kinds.${value}`),
+        }))}
+        value={kindOf(list.scope)}
+        onChange={kind =>
+          onChange({
+            ...list,
+            scope: kind === 'individual' ? 'individual-all' : kind,
+          })
+        }
+      />
+      {!ranksTeams(list.scope) && (
+        <Segments
+          label={t('rankings.among')}
+          options={CIRCLES.map(value => ({
+            value,
+            label: t(`rankings.circles.${value}`),
+          }))}
+          value={list.scope}
+          onChange={scope => onChange({...list, scope})}
+        />
+      )}
+      <Segments
+        label={t('rankings.period')}
+        options={PERIODS.map(value => ({
+          value,
+          label: t(`rankings.periods.${value}`),
+        }))}
+        value={list.period}
+        onChange={period => onChange({...list, period, previous: false})}
+      />
+      <Pager
+        title={dates({
+          period: list.period,
+          periodStart: shownFrom ?? chosenFrom,
+        })}
+        previousLabel={t(`rankings.previous.${list.period}`)}
+        nextLabel={t('rankings.current')}
+        isFirst={list.previous}
+        isLast={!list.previous}
+        onTurn={pages => onChange({...list, previous: pages < 0})}
+      />
+    </>
+  );
+}

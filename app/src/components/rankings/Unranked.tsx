@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import {MIN_RANKED_GROUP_MEMBERS, type User} from '@village-walk/core';
+import {useTranslation} from 'react-i18next';
+import {useTask} from '../../hooks/useTask';
+import {useUser} from '../../stores/account';
+import type {RankingList} from '../../stores/rankings';
+import {shareInvitation} from '../../tasks/share';
+import {syncOrThrow} from '../../tasks/sync';
+import {EmptyState} from '../EmptyState';
+import {Notice} from '../Notice';
+import {PillButton} from '../PillButton';
+
+const ICONS = {
+  noGroup: 'account-group',
+  outside: 'home-city',
+  smallGroup: 'account-plus',
+  excluded: 'information',
+  noSteps: 'walk',
+  noPastSteps: 'history',
+} as const;
+
+function findCause(
+  {scope, previous}: RankingList,
+  {group, areaId, excludedFromRankings}: User,
+): keyof typeof ICONS {
+  if (scope.endsWith('group') && !group) {
+    return 'noGroup';
+  }
+  if (scope.endsWith('area') && !areaId) {
+    return 'outside';
+  }
+  if (
+    scope === 'group' &&
+    group &&
+    group.memberCount < MIN_RANKED_GROUP_MEMBERS
+  ) {
+    return 'smallGroup';
+  }
+  if (excludedFromRankings) {
+    return 'excluded';
+  }
+  return previous ? 'noPastSteps' : 'noSteps';
+}
+
+/** Why the walker has no row in a list, and the way to get one. */
+export function Unranked({
+  list,
+  isEmpty,
+}: {
+  list: RankingList;
+  isEmpty: boolean;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const cause = findCause(list, user);
+  const remedies = {
+    noGroup: () => navigation.navigate('Group'),
+    outside: () => navigation.navigate('EditProfile'),
+    smallGroup: () => user.group && shareInvitation(user.group),
+    excluded: () => navigation.navigate('Settings'),
+    noSteps: syncOrThrow,
+    noPastSteps: syncOrThrow,
+  };
+  const {run, busy, error} = useTask(async () => remedies[cause]());
+  const Frame = isEmpty ? EmptyState : Notice;
+  return (
+    <Frame
+      icon={ICONS[cause]}
+      title={t(`rankings.gaps.${cause}.title`)}
+      message={t(`rankings.gaps.${cause}.message`, {
+        least: MIN_RANKED_GROUP_MEMBERS,
+      })}>
+      <PillButton
+        kind={isEmpty ? 'primary' : 'secondary'}
+        label={t(`rankings.gaps.${cause}.action`)}
+        busy={busy}
+        onPress={run}
+      />
+      <Notice tone="error" message={error} />
+    </Frame>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  type Day,
+  lapSteps,
+  TOUR_STOP_COUNT,
+  TOUR_TOTAL_KM,
+  tourProgress,
+  type TourStop,
+} from '@village-walk/core';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ProgressBar, Text} from 'react-native-paper';
+import {useFormat} from '../../locales/format';
+import {useUser} from '../../stores/account';
+import {useSteps} from '../../stores/history';
+import {colors, radius, space} from '../../theme';
+import {Card} from '../Card';
+import {EmptyState} from '../EmptyState';
+import {StartLapButton} from './StartLapButton';
+import {StopCarousel} from './StopCarousel';
+
+export function LapProgress({stops, since}: {stops: TourStop[]; since: Day}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {heightCm, tourLap, tourStepsBefore} = useUser();
+  const stepsByDay = useSteps();
+  const laterSteps = useMemo(
+    () =>
+      Object.keys(stepsByDay).reduce(
+        (sum, day) => (day > since ? sum + (stepsByDay[day] ?? 0) : sum),
+        0,
+      ),
+    [stepsByDay, since],
+  );
+  const {reached, walkedKm, next} = tourProgress(
+    stops,
+    lapSteps(stepsByDay[since] ?? 0, tourStepsBefore, laterSteps),
+    heightCm,
+  );
+  const total = format.km(TOUR_TOTAL_KM, 0);
+  return (
+    <>
+      {next ? (
+        <Card style={styles.progress}>
+          <View style={styles.line}>
+            <Text variant="titleMedium" role="heading" style={styles.words}>
+              {t('tour.next', {name: next.stop.prefectureName})}
+            </Text>
+            <Text variant="titleSmall" style={[styles.words, styles.remaining]}>
+              {t('tour.remaining', {distance: format.km(next.remainingKm)})}
+            </Text>
+          </View>
+          <View style={styles.track}>
+            <ProgressBar
+              aria-label={t('tour.next', {name: next.stop.prefectureName})}
+              progress={next.share}
+              color={colors.green}
+              style={styles.track}
+            />
+          </View>
+          <View>
+            <Text variant="titleSmall">
+              {t('tour.walked', {walked: format.km(walkedKm), total})}
+            </Text>
+            <Text style={styles.lap}>
+              {t('tour.lap', {lap: tourLap, date: format.fullDay(since)})}
+            </Text>
+          </View>
+        </Card>
+      ) : (
+        <Card>
+          <EmptyState
+            icon="trophy"
+            title={t('tour.complete')}
+            message={t('tour.congratulation', {
+              lap: tourLap,
+              stops: TOUR_STOP_COUNT,
+              distance: total,
+            })}>
+            <StartLapButton lap={tourLap + 1} />
+          </EmptyState>
+        </Card>
+      )}
+      <StopCarousel key={reached.length} stops={reached} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {gap: space.sm},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  words: {flexShrink: 1},
+  remaining: {color: colors.green},
+  track: {height: space.lg, borderRadius: radius.sm},
+  lap: {color: colors.secondaryText},
+});

@@ -1,0 +1,179 @@
+export const en = {
+  kind: 'Ranking of',
+  kinds: {individual: 'Individual', group: 'Group', area: 'Area'},
+  among: 'Among',
+  circles: {
+    'individual-all': 'Overall',
+    'individual-group': 'My group',
+    'individual-area': 'My area',
+  },
+  period: 'Period',
+  periods: {day: 'Today', week: 'This week', month: 'This month'},
+  previous: {
+    day: 'Yesterday’s result',
+    week: 'Last week’s result',
+    month: 'Last month’s result',
+  },
+  current: 'Back to the present ranking',
+  refresh: 'Update the ranking',
+  calculated: 'Calculated {{time}}',
+  interval:
+    'Rankings are recalculated every 15 minutes, so Home may show more steps.',
+  averaged: 'Average steps of the members who walked',
+  cached: 'Could not update. This is the ranking as of {{time}}.',
+  row: 'Rank {{rank}}, {{name}}, {{steps}}',
+  ownRow: 'Yours: {{row}}',
+  counted_one: '{{number}} member counted',
+  counted_other: '{{number}} members counted',
+  showTop: 'Back to the top',
+  own: {
+    individual: 'You',
+    group: 'Your group',
+    area: 'Your area',
+    place: '{{rank}} of {{total}}',
+    teamPlace: '{{rank}} of {{total}}',
+    toPass: '{{steps}} more to move up',
+    first: 'First place!',
+    jump: 'Shows the rows around it',
+  },
+  gaps: {
+    noGroup: {
+      title: 'You are not in a group',
+      message:
+        'Ask your club or workplace for its group code, and walk together.',
+      action: 'Enter a group code',
+    },
+    smallGroup: {
+      title: 'Your group is not ranked yet',
+      message: 'A group appears here once it has {{least}} members.',
+      action: 'Invite someone',
+    },
+    outside: {
+      title: 'You are in no area',
+      message:
+        'Walkers from outside the municipality are ranked in Overall and in their group. If you live here, choose your area.',
+      action: 'Choose my area',
+    },
+    excluded: {
+      title: 'You are not in the rankings',
+      message:
+        'Staff have taken you out of the rankings. Their contact is in Settings.',
+      action: 'Open Settings',
+    },
+    noSteps: {
+      title: 'No steps counted yet',
+      message: 'Take a walk and sync. Your steps count here within 15 minutes.',
+      action: 'Send my steps',
+    },
+    noPastSteps: {
+      title: 'No steps in this period',
+      message:
+        'None of yours were counted. Steps that you sync late are still added.',
+      action: 'Send my steps',
+    },
+  },
+  share: {
+    button: 'Share my result',
+    result:
+      '$t(common.appName) ranking ({{list}}, {{dates}}): {{place}}, with {{steps}}!',
+    invitation:
+      'Walk with us in “{{name}}”! Open the $t(common.appName) app and enter the group code {{joinCode}}.',
+  },
+  cheer: {
+    send: 'Cheer',
+    sent: 'Sent',
+    sendTo: 'Cheer {{name}}',
+    sentTo: 'You cheered {{name}} today',
+    received: 'You were cheered on!',
+    line: '{{date}}: {{names}}',
+    name: '{{name}}',
+    separator: ', ',
+  },
+};
+
+export const ja: typeof en = {
+  kind: 'ランキングの種類',
+  kinds: {individual: '個人', group: 'グループ', area: '地区'},
+  among: '範囲',
+  circles: {
+    'individual-all': '全体',
+    'individual-group': 'グループ内',
+    'individual-area': '地区内',
+  },
+  period: '期間',
+  periods: {day: '今日', week: '今週', month: '今月'},
+  previous: {day: '昨日の結果', week: '先週の結果', month: '先月の結果'},
+  current: 'いまのランキングに戻る',
+  refresh: 'ランキングを更新',
+  calculated: '{{time}} 集計',
+  interval: '集計は15分ごとです。ホームの歩数より少ないことがあります。',
+  averaged: '歩いたメンバー1人あたりの平均歩数',
+  cached: '更新できませんでした。{{time}} 時点のランキングを表示しています。',
+  row: '{{rank}}位、{{name}}、{{steps}}',
+  ownRow: 'あなたの順位：{{row}}',
+  counted_one: '{{number}}人の平均',
+  counted_other: '{{number}}人の平均',
+  showTop: '1位から見る',
+  own: {
+    individual: 'あなた',
+    group: 'あなたのグループ',
+    area: 'あなたの地区',
+    place: '{{total}}人中 {{rank}}位',
+    teamPlace: '全{{total}}中 {{rank}}位',
+    toPass: 'あと{{steps}}歩で順位アップ',
+    first: 'トップです！',
+    jump: '前後の順位を表示します',
+  },
+  gaps: {
+    noGroup: {
+      title: 'グループに入っていません',
+      message:
+        '職場やサークルのグループコードを入力すると、仲間と歩数を比べられます。',
+      action: 'グループコードを入力',
+    },
+    smallGroup: {
+      title: 'グループの順位はまだありません',
+      message: 'メンバーが{{least}}人以上になると、ここに表示されます。',
+      action: '仲間を招待する',
+    },
+    outside: {
+      title: '地区の順位はありません',
+      message:
+        '地域外の方は、全体とグループのランキングに参加できます。地域内にお住まいの方は、地区を選んでください。',
+      action: '地区を選ぶ',
+    },
+    excluded: {
+      title: 'ランキングの対象外です',
+      message:
+        '担当者がランキングの対象から外しました。お問い合わせ先は設定画面にあります。',
+      action: '設定を開く',
+    },
+    noSteps: {
+      title: 'まだ歩数が集計されていません',
+      message: '歩いて同期すると、15分以内にここに反映されます。',
+      action: '歩数を送る',
+    },
+    noPastSteps: {
+      title: 'この期間の歩数はありません',
+      message: 'あとから同期した歩数も、集計に加わります。',
+      action: '歩数を送る',
+    },
+  },
+  share: {
+    button: '結果を共有',
+    result:
+      '$t(common.appName)のランキング（{{list}}・{{dates}}）は、{{steps}}で{{place}}でした！',
+    invitation:
+      '「{{name}}」で一緒に歩きませんか？ $t(common.appName)のアプリで、グループコード {{joinCode}} を入力してください。',
+  },
+  cheer: {
+    send: '応援',
+    sent: '応援済',
+    sendTo: '{{name}}さんを応援する',
+    sentTo: '今日は{{name}}さんを応援しました',
+    received: '応援が届きました！',
+    line: '{{date}}：{{names}}',
+    name: '{{name}}さん',
+    separator: '、',
+  },
+};
