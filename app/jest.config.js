@@ -3,6 +3,7 @@ const {transform: serverTransform} = require('../server/jest.config');
 const NEEDS_BABEL = [
   '@?react-native[^/]*',
   '@react-navigation',
+  'immer',
   'standard-navigation',
   'uuid',
 ];
