@@ -1,18 +1,42 @@
+import {
+  optionalReasonSchema,
+  searchKey,
+  type StaffAction,
+} from '@village-walk/core';
 import type {FastifyRequest} from 'fastify';
 import type {Context} from '../context';
 import type {Db} from '../db/connect';
+import type {Api} from '../http/feature';
+import {invalidInput} from '../http/validation';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    staffReason?: string | null;
+  }
+}
 
 export interface StaffChange {
-  action: string;
+  action: StaffAction;
   subject: string;
   walkerId?: number;
-  reason?: string | null;
+}
+
+/** Notes the `reason` in any body, before the route's own schema drops it. */
+export function acceptReasons(api: Api) {
+  api.decorateRequest('staffReason', null);
+  api.addHook('preValidation', async request => {
+    const {data, error} = optionalReasonSchema.safeParse(request.body ?? {});
+    if (error) {
+      throw invalidInput(error);
+    }
+    request.staffReason = data.reason;
+  });
 }
 
 /** Runs a staff member's change and writes its log entry, both or neither. */
 export function withChangeLog<Result>(
   {db, clock}: Context,
-  {staffUsername}: Pick<FastifyRequest, 'staffUsername'>,
+  request: Pick<FastifyRequest, 'staffUsername' | 'staffReason'>,
   work: (
     trx: Db,
     log: (change: StaffChange) => Promise<unknown>,
@@ -22,7 +46,13 @@ export function withChangeLog<Result>(
     work(trx, change =>
       trx
         .insertInto('staffChanges')
-        .values({...change, username: staffUsername, at: clock.now()})
+        .values({
+          at: clock.now(),
+          username: request.staffUsername,
+          reason: request.staffReason,
+          textKey: searchKey(`${request.staffUsername} ${change.subject}`),
+          ...change,
+        })
         .execute(),
     ),
   );

@@ -18,8 +18,7 @@ export const sessionTokenHash = ({server, headers}: FastifyRequest): string =>
 export const requireStaff: Routes = (api, {db, clock}) => {
   api.decorateRequest('staffUsername', '');
   api.addHook('onRequest', refuseCrossSite);
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  api.addHook('onRequest', async request => {
     const session = await db
       .selectFrom('staffSessions')
       .select('username')

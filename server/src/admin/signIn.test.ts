@@ -66,6 +66,23 @@ describe('with a first account', () => {
     expect((await signIn({username: 'nobody'})).body).toEqual(wrong.body);
   });
 
+  test('five wrong passwords hold that address off for 15 minutes', async () => {
+    const guesses = await Promise.all(
+      Array.from({length: 7}, () => signIn({password: 'wrong'})),
+    );
+    expect(guesses.filter(({status}) => status === 401)).toHaveLength(5);
+    expect((await signIn()).body.code).toBe('too_many_attempts');
+    const elsewhere = await town.api.inject({
+      method: 'POST',
+      url: '/admin/api/session',
+      payload: {username: 'admin', password: PASSWORD},
+      remoteAddress: '127.0.0.2',
+    });
+    expect(elsewhere.statusCode).toBe(200);
+    town.time.now += HOUR / 4;
+    expect((await signIn()).status).toBe(200);
+  });
+
   test.each([
     [403, {'sec-fetch-site': 'cross-site'}],
     [403, {'sec-fetch-site': 'same-site'}],

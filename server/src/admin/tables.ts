@@ -1,3 +1,4 @@
+import type {StaffAction} from '@village-walk/core';
 import type {Generated} from 'kysely';
 import type {Instant} from '../db/columns';
 
@@ -8,10 +9,11 @@ export interface StaffTables {
     id: Generated<number>;
     at: Instant;
     username: string;
-    /** `<thing>.<verb>`, such as `area.rename`; the console words it. */
-    action: string;
+    action: StaffAction;
     /** Names what was changed, but never a walker, who may be deleted. */
     subject: string;
+    /** `searchKey` of the username and subject. */
+    textKey: string;
     walkerId: number | null;
     reason: string | null;
   };

@@ -1,3 +1,5 @@
+import {REVIEW_STEPS} from '@village-walk/core';
+import {sql} from 'kysely';
 import {type Migration, primary, required, serial} from '../columns';
 
 export const staff: Migration = async ({schema}, engine) => {
@@ -21,6 +23,7 @@ export const staff: Migration = async ({schema}, engine) => {
     .addColumn('username', 'text', required)
     .addColumn('action', 'text', required)
     .addColumn('subject', 'text', required)
+    .addColumn('textKey', 'text', required)
     .addColumn('walkerId', 'integer', column =>
       column.references('walkers.id').onDelete('set null'),
     )
@@ -30,5 +33,12 @@ export const staff: Migration = async ({schema}, engine) => {
     .createIndex('staffChangesByWalker')
     .on('staffChanges')
     .column('walkerId')
+    .execute();
+  // Partial, so that an ordinary upload has no second index to write.
+  await schema
+    .createIndex('recordsForReview')
+    .on('records')
+    .columns(['date', 'uploadedSteps', 'walkerId'])
+    .where('uploadedSteps', '>=', sql.lit(REVIEW_STEPS))
     .execute();
 };

@@ -1,0 +1,55 @@
+import {z} from 'zod';
+import {daysBetween} from '../../days';
+import {problem} from '../../problems';
+import {daySchema, timestampSchema} from '../../wire/common';
+import {rankingQuerySchema} from '../../wire/rankings';
+import {teamOfScope} from './scopes';
+
+export const OVERVIEW_DAYS = 30;
+export const MAX_EXPORT_DAYS = 366;
+
+const dailyStatisticsSchema = z.object({
+  date: daySchema,
+  activeWalkers: z.int(),
+  totalSteps: z.int(),
+  /** Over that day's active walkers. */
+  meanSteps: z.int(),
+});
+export type DailyStatistics = z.infer<typeof dailyStatisticsSchema>;
+
+export const overviewSchema = z.object({
+  registeredWalkers: z.int(),
+  /** With steps on any of `days`. */
+  activeWalkers: z.int(),
+  /** Oldest first, ending today. */
+  days: z.array(dailyStatisticsSchema),
+  computedAt: timestampSchema,
+});
+export type Overview = z.infer<typeof overviewSchema>;
+
+export const exportRangeSchema = z
+  .object({from: daySchema, to: daySchema})
+  .refine(({from, to}) => from <= to, {
+    path: ['to'],
+    error: problem({
+      ja: '終了日は開始日以降の日にしてください。',
+      en: 'The last day cannot be before the first day.',
+    }),
+  })
+  .refine(({from, to}) => !(daysBetween(from, to) >= MAX_EXPORT_DAYS), {
+    path: ['to'],
+    error: problem({
+      ja: `一度に出力できるのは${MAX_EXPORT_DAYS}日分までです。`,
+      en: `Export at most ${MAX_EXPORT_DAYS} days at a time.`,
+    }),
+  });
+
+export const rankingExportSchema = exportRangeSchema
+  .safeExtend(rankingQuerySchema.pick({scope: true, scopeId: true}).shape)
+  .refine(({scope, scopeId}) => scopeId || !teamOfScope(scope), {
+    path: ['scopeId'],
+    error: problem({
+      ja: 'グループまたは地区を選んでください。',
+      en: 'Choose the group or area.',
+    }),
+  });

@@ -1,0 +1,48 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {runCommand, startServer} from '../testing/command';
+
+let folder;
+let server;
+beforeAll(async () => {
+  folder = await mkdtemp(join(tmpdir(), 'village-walk-'));
+  server = await startServer(['serve', '--data', folder]);
+});
+afterAll(async () => {
+  await server.stop();
+  await rm(folder, {recursive: true});
+});
+
+const admin = (...args) => runCommand(['admin', ...args, '--data', folder]);
+const passwordFrom = ({stdout}) => stdout.match(/Password: (\S+)/)[1];
+
+test('accounts are added, reset and removed while the server runs', async () => {
+  const signIn = password =>
+    server.call('POST', '/admin/api/session', {username: 'sato', password});
+
+  const first = passwordFrom(await admin('add', 'Sato'));
+  expect((await signIn(first)).status).toBe(200);
+  expect((await admin('list')).stdout).toBe('admin\nsato\n');
+
+  const second = passwordFrom(await admin('reset', 'sato'));
+  expect((await signIn(first)).status).toBe(401);
+  expect((await signIn(second)).status).toBe(200);
+
+  await admin('remove', 'sato');
+  expect((await signIn(second)).status).toBe(401);
+});
+
+test.each([
+  ['add', 'admin', /already exists/],
+  ['add', ' ', /Enter a username/],
+  ['reset', 'nobody', /no staff account named nobody/],
+  ['remove', 'nobody', /no staff account named nobody/],
+])(
+  'admin %s "%s" fails with one clear line',
+  async (command, name, message) => {
+    const {exitCode, stderr} = await admin(command, name);
+    expect(exitCode).toBe(1);
+    expect(stderr.trim().split('\n')).toEqual([expect.stringMatching(message)]);
+  },
+);
