@@ -9,6 +9,8 @@ export function postgresDialect(url: string): Dialect {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
+    // Every query here is short, so compiling one costs more than running it.
+    onConnect: client => client.query('set jit = off'),
   });
   // A dropped connection fails its own query; unheard, it would end the process.
   const ignore = () => {};

@@ -1,10 +1,11 @@
 import {setImmediate} from 'node:timers/promises';
 import {deserialize, serialize} from 'node:v8';
 import {type RefreshStatus, toTimestamp} from '@village-walk/core';
-import type {NotNull} from 'kysely';
+import type {ExpressionOrFactory, NotNull, SqlBool} from 'kysely';
 import type {Clock} from '../clock';
 import type {Instant} from '../db/columns';
 import type {Db} from '../db/connect';
+import type {Tables} from '../db/tables';
 import type {Rankings} from './compute';
 
 const PART_BYTES = 2 ** 20;
@@ -29,6 +30,27 @@ export async function loadRankings(db: Db): Promise<Rankings> {
     .orderBy('byteOffset')
     .execute();
   return deserialize(Buffer.concat(parts.map(part => part.bytes)));
+}
+
+/** A part at a time, because SQLite overwrites what it deletes. */
+async function discard(
+  db: Db,
+  refreshes: ExpressionOrFactory<Tables, 'rankingRefreshes', SqlBool>,
+) {
+  const parts = await db
+    .selectFrom('rankingRefreshes')
+    .where(refreshes)
+    .innerJoin('rankingParts', 'refreshId', 'id')
+    .select(['refreshId', 'byteOffset'])
+    .execute();
+  for (const part of parts) {
+    await db
+      .deleteFrom('rankingParts')
+      .where(eb => eb.and(part))
+      .execute();
+    await setImmediate();
+  }
+  await db.deleteFrom('rankingRefreshes').where(refreshes).execute();
 }
 
 /** Stores rankings unseen, then serves them by one update. Returns their id. */
@@ -56,19 +78,19 @@ export async function publishRankings(
     .set({outcome: 'succeeded', finishedAt: clock.now()})
     .where('id', '=', id)
     .execute();
-  await db.deleteFrom('rankingRefreshes').where('id', '<', id).execute();
+  await discard(db, eb => eb('id', '<', id));
   return id;
 }
 
 export async function recordFailure(db: Db, clock: Clock, startedAt: Instant) {
-  await db
-    .deleteFrom('rankingRefreshes')
-    .where('outcome', 'is', null)
-    .execute();
-  await db
-    .insertInto('rankingRefreshes')
-    .values({startedAt, finishedAt: clock.now(), outcome: 'failed'})
-    .execute();
+  try {
+    await discard(db, eb => eb('outcome', 'is', null));
+  } finally {
+    await db
+      .insertInto('rankingRefreshes')
+      .values({startedAt, finishedAt: clock.now(), outcome: 'failed'})
+      .execute();
+  }
 }
 
 export async function readRefreshStatus(db: Db): Promise<RefreshStatus> {
