@@ -10,6 +10,9 @@ import {
 import {z} from 'zod';
 import {createPersistedStore} from './persisted';
 
+const CACHED_MONTHS = 12;
+
+/** In the order in which they were fetched. */
 const cacheSchema = z.record(
   monthSchema,
   z.object({events: z.array(eventSchema), fetchedAt: z.number()}),
@@ -18,19 +21,14 @@ type Cache = z.infer<typeof cacheSchema>;
 
 export const useEvents = createPersistedStore('events', cacheSchema, {});
 
-/** Past months other than the one in view are dropped, so the cache stays small. */
-export function cacheEvents(
-  month: Month,
-  events: TownEvent[],
-  today: Day,
-): void {
-  const kept = Object.entries(useEvents.getState()).filter(
-    ([cached]) => cached >= monthOf(today),
+export function cacheEvents(month: Month, events: TownEvent[]): void {
+  const others = Object.entries(useEvents.getState()).filter(
+    ([cached]) => cached !== month,
   );
-  useEvents.setState(
-    {...Object.fromEntries(kept), [month]: {events, fetchedAt: Date.now()}},
-    true,
+  const latest = [...others, [month, {events, fetchedAt: Date.now()}]].slice(
+    -CACHED_MONTHS,
   );
+  useEvents.setState(Object.fromEntries(latest), true);
 }
 
 export const eventsOn = (cache: Cache, day: Day): TownEvent[] =>

@@ -4,6 +4,7 @@ import {
   listDays,
   localDay,
   shiftDay,
+  type SyncReply,
   SYNC_WINDOW_DAYS,
 } from '@village-walk/core';
 import {parseISO} from 'date-fns/parseISO';
@@ -14,6 +15,9 @@ type Spans = Ledger['spans'];
 
 /** Zones lie up to 26 hours apart, so a moment's date can differ by this much. */
 const ZONE_SPREAD_DAYS = 2;
+
+/** A window for this phone, and one more for a phone that takes over. */
+const EARLIER_SPANS_KEPT = 2 * SYNC_WINDOW_DAYS + ZONE_SPREAD_DAYS;
 
 const localMidnight = (day: Day) => parseISO(day).getTime();
 const earliest = (...days: Day[]) => days.reduce((a, b) => (b < a ? b : a));
@@ -92,6 +96,20 @@ export function findMiscutDays(
     .map(([day]) => day);
 }
 
+/**
+ * Where to read from when the phone has no note of it. The server's newest days
+ * may come from a read that stopped early, so they do not vouch for the rest.
+ */
+export function presumedReadThrough({records, user}: SyncReply): Day {
+  const signUpDay = localDay(Date.parse(user.createdAt));
+  const walked = records.filter(day => day.uploadedSteps > 0);
+  const vouched = shiftDay(walked.at(-1)?.date ?? signUpDay, -SYNC_WINDOW_DAYS);
+  return latest(
+    signUpDay,
+    walked.findLast(day => day.date <= vouched)?.date ?? signUpDay,
+  );
+}
+
 /** Notes a good read, and forgets the spans that no later read can touch. */
 export function advanceReadThrough(ledger: Ledger, day: Day): void {
   const readThrough = latest(ledger.readThrough ?? day, day);
@@ -99,6 +117,6 @@ export function advanceReadThrough(ledger: Ledger, day: Day): void {
   Object.keys(ledger.spans)
     .filter(date => date < readThrough)
     .sort()
-    .slice(0, -(SYNC_WINDOW_DAYS + ZONE_SPREAD_DAYS))
+    .slice(0, -EARLIER_SPANS_KEPT)
     .forEach(date => delete ledger.spans[date]);
 }

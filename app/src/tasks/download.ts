@@ -1,4 +1,4 @@
-import {type SyncReply, syncReplySchema, localDay} from '@village-walk/core';
+import {type SyncReply, syncReplySchema} from '@village-walk/core';
 import {shallow} from 'zustand/shallow';
 import {callApi} from '../services/api';
 import {findUser, setUser} from '../stores/account';
@@ -9,7 +9,11 @@ import {
 } from '../stores/ledger';
 import {eraseStores} from '../stores/persisted';
 import {changeRecords, useRecords} from '../stores/records';
-import {advanceReadThrough, findMiscutDays} from './dayBoundaries';
+import {
+  advanceReadThrough,
+  findMiscutDays,
+  presumedReadThrough,
+} from './dayBoundaries';
 
 async function fetchChanges(since: number): Promise<SyncReply> {
   const userBefore = findUser();
@@ -18,11 +22,6 @@ async function fetchChanges(since: number): Promise<SyncReply> {
   const user = findUser();
   return user && user !== userBefore ? {...reply, user} : reply;
 }
-
-/** Where the account's last phone left off, as far as the server can tell. */
-const lastKnownRead = ({records, user}: SyncReply) =>
-  records.findLast(record => record.uploadedSteps > 0)?.date ??
-  localDay(Date.parse(user.createdAt));
 
 export async function downloadHistory(): Promise<void> {
   const history = await fetchChanges(0);
@@ -35,7 +34,10 @@ export async function downloadHistory(): Promise<void> {
       delete ledger.spans[date];
     }
     mergeWholeHistory(ledger, history.records);
-    advanceReadThrough(ledger, ledger.readThrough ?? lastKnownRead(history));
+    advanceReadThrough(
+      ledger,
+      ledger.readThrough ?? presumedReadThrough(history),
+    );
     ledger.ownerId = history.user.id;
     ledger.cursor = history.cursor;
   });

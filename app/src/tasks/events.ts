@@ -17,7 +17,7 @@ export async function loadEvents(month: Month): Promise<void> {
     `/events?month=${month}`,
     eventSchema.array(),
   );
-  cacheEvents(month, events, useToday.getState());
+  cacheEvents(month, events);
 }
 
 async function refreshUpcomingEvents() {

@@ -6,4 +6,10 @@ export const shareText = (message: string): Promise<unknown> =>
   Share.share({message});
 
 export const shareInvitation = ({name, joinCode}: Group): Promise<unknown> =>
-  shareText(i18n.t('rankings.share.invitation', {name, joinCode}));
+  shareText(
+    i18n.t('rankings.share.invitation', {
+      app: i18n.t('common.appName'),
+      name,
+      joinCode,
+    }),
+  );

@@ -1,0 +1,214 @@
+import {
+  type Handset,
+  NOON,
+  PIN,
+  PROFILE,
+  TODAY,
+  worldPerTest,
+} from '../testing/world';
+
+const world = worldPerTest();
+const phaseOf = (handset: Handset) => handset.app.useAccount.getState();
+const walkers = () => world.town.db.selectFrom('walkers').selectAll().execute();
+
+function loseReplyTo(handset: Handset, path: string) {
+  handset.network.onRequest = ({url}) => {
+    if (url.startsWith(path)) {
+      handset.network.onRequest = () => null;
+      return 'replyLost';
+    }
+  };
+}
+
+function expectNothingLeftOn({storage, keychain, app}: Handset) {
+  expect([...storage.entries, ...keychain.entries]).toEqual([]);
+  expect(app.findUser()).toBeNull();
+  expect(app.getSteps()).toEqual({});
+}
+
+let phone: Handset;
+beforeEach(() => {
+  phone = world.addPhone('ios');
+  phone.health.walk(5000, NOON);
+});
+
+describe('signing up', () => {
+  it('makes one account though the reply is lost and the app restarts', async () => {
+    loseReplyTo(phone, '/users');
+    await expect(phone.signUp()).rejects.toMatchObject({kind: 'unreachable'});
+    const {requestId} = phone.network.requests[0].body;
+    await phone.signUp();
+    expect(await walkers()).toHaveLength(1);
+    expect(await phone.serverSteps()).toEqual({[TODAY]: 5000});
+    expect([...phone.storage.entries].join()).not.toContain(requestId);
+  });
+
+  it('keeps what was changed in the form after a lost reply', async () => {
+    loseReplyTo(phone, '/users');
+    await expect(phone.signUp()).rejects.toThrow();
+    await phone.app.signUp({...PROFILE, heightCm: 155, weightKg: 50});
+    expect(phone.app.getUser().heightCm).toBe(155);
+    expect(phone.day(TODAY).weightKg).toBe(50);
+  });
+
+  it('resumes when the first download fails', async () => {
+    loseReplyTo(phone, '/sync');
+    await phone.signUp();
+    expect(phaseOf(phone).phase).toBe('resuming');
+    await phone.app.sync();
+    expect(phaseOf(phone).phase).toBe('signedIn');
+  });
+
+  it('can be tried again after a wrong group code', async () => {
+    await expect(phone.signUp({groupCode: 'AAAAAAAA'})).rejects.toMatchObject({
+      kind: 'refused',
+    });
+    expect(phaseOf(phone).phase).toBe('signedOut');
+    await phone.app.signUp(PROFILE);
+    expect(await walkers()).toHaveLength(1);
+  });
+});
+
+describe('a signed-in phone', () => {
+  beforeEach(() => phone.signUp({weightKg: 65.4}));
+
+  it('keeps profile and group changes for an offline start', async () => {
+    await world.town.db
+      .insertInto('groups')
+      .values({id: 'club', name: 'Club', nameKey: 'club', joinCode: 'AAAAAAAA'})
+      .execute();
+    expect(await phone.app.previewGroup('aaaa-aaaa')).toEqual({
+      name: 'Club',
+      memberCount: 0,
+    });
+    await phone.app.updateProfile({dailyGoal: 7000});
+    await phone.app.joinGroup('AAAAAAAA');
+    phone.setOnline(false);
+    await expect(phone.app.leaveGroup()).rejects.toMatchObject({
+      kind: 'unreachable',
+    });
+    await phone.app.saveStores();
+    await phone.start();
+    expect(phone.app.getUser()).toMatchObject({
+      dailyGoal: 7000,
+      groupId: 'club',
+    });
+    phone.setOnline(true);
+    await phone.app.leaveGroup();
+    expect(phone.app.getUser().group).toBeNull();
+  });
+
+  it('keeps a profile change made while a sync’s reply is on its way', async () => {
+    phone.network.onRequest = async ({url}) => {
+      phone.network.onRequest = () => null;
+      const {status, body} = await phone.call('GET', url);
+      await phone.app.updateProfile({nickname: 'Renamed'});
+      return {status, json: async () => body};
+    };
+    await phone.app.syncOrThrow();
+    expect(phone.app.getUser().nickname).toBe('Renamed');
+  });
+
+  it('erases nothing while the keychain is locked, and goes on once it opens', async () => {
+    const stored = [...phone.storage.entries];
+    phone.keychain.locked = true;
+    await phone.start();
+    expect(phaseOf(phone).phase).toBe('locked');
+    expect([...phone.storage.entries]).toEqual(stored);
+    phone.keychain.locked = false;
+    await phone.app.startUp();
+    expect(phaseOf(phone).phase).toBe('signedIn');
+    await phone.idle();
+  });
+
+  it('erases data that has no token', async () => {
+    phone.keychain.entries.clear();
+    await phone.start();
+    expectNothingLeftOn(phone);
+  });
+
+  it('never uploads its data under another account’s token', async () => {
+    const other = world.addPhone('ios');
+    await other.signUp({nickname: 'Other'});
+    phone.setOnline(false);
+    await phone.app.saveWeight(TODAY, 99);
+    other.storage.entries = phone.storage.entries;
+    phone.kill();
+    await other.start();
+    expect(other.app.getUser().nickname).toBe('Other');
+    expect(other.day(TODAY).syncState).toBe('empty');
+    expect(await other.serverRecords()).toEqual([]);
+  });
+
+  it('hands over its pending steps too, and is signed out at its next sync', async () => {
+    const user = phone.app.getUser();
+    phone.health.walk(1, NOON);
+    const newPhone = world.addPhone('android');
+    await newPhone.takeOverFrom(phone);
+    expect(newPhone.app.getUser()).toEqual(user);
+    expect(newPhone.day(TODAY)).toMatchObject({
+      steps: 5001,
+      weightKg: 65.4,
+      syncState: 'synced',
+    });
+
+    await phone.app.sync();
+    expect(phaseOf(phone)).toEqual({
+      phase: 'signedOut',
+      signedOutReason: 'revoked',
+    });
+    expectNothingLeftOn(phone);
+  });
+
+  it('issues no code while steps cannot be sent', async () => {
+    phone.health.walk(1, NOON);
+    phone.network.onRequest = ({method}) => method === 'PUT' && 'serverError';
+    await expect(phone.app.issueTransferCode(PIN)).rejects.toMatchObject({
+      kind: 'unavailable',
+    });
+  });
+
+  it('is not stranded by a lost reply to the new phone', async () => {
+    const {code} = await phone.app.issueTransferCode(PIN);
+    const newPhone = world.addPhone();
+    await newPhone.start();
+    loseReplyTo(newPhone, '/transfer');
+    await expect(
+      newPhone.app.restoreAccount({code, pin: PIN}),
+    ).rejects.toThrow();
+    await newPhone.start();
+    await newPhone.app.restoreAccount({code, pin: PIN});
+    await newPhone.idle();
+    expect(newPhone.app.getSteps()).toEqual({[TODAY]: 5000});
+  });
+
+  it('leaves nothing after deletion, even from a sync under way', async () => {
+    phone.app.useSettings.setState({language: 'en'});
+    phone.health.walk(1, NOON);
+    phone.onNativeCall = (method, when) =>
+      method === 'getDailyStepCountSamples' &&
+      when === 'after' &&
+      phone.app.deleteAccount();
+    await phone.app.sync();
+    expect(phaseOf(phone)).toEqual({
+      phase: 'signedOut',
+      signedOutReason: 'deleted',
+    });
+    expectNothingLeftOn(phone);
+    expect(await walkers()).toEqual([]);
+
+    phone.onNativeCall = () => null;
+    await phone.app.signUp(PROFILE);
+    await phone.start();
+    expect(await phone.serverRecords()).toMatchObject([{weightKg: null}]);
+    expect(phone.app.useSettings.getState().language).toBe('en');
+  });
+
+  it('finishes a deletion whose reply was lost at its next sync', async () => {
+    loseReplyTo(phone, '/users/me');
+    await expect(phone.app.deleteAccount()).rejects.toThrow();
+    expect(phone.app.getSteps()).toEqual({[TODAY]: 5000});
+    await phone.app.sync();
+    expectNothingLeftOn(phone);
+  });
+});

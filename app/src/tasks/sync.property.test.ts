@@ -1,0 +1,76 @@
+import {localDay} from '@village-walk/core';
+import fc from 'fast-check';
+import {mergedSteps} from '../testing/native/healthStore';
+import {play, schedules} from '../testing/schedule';
+import {worldPerTest} from '../testing/world';
+
+const numRuns = Number(process.env.SYNC_SCHEDULES ?? 60);
+const seed = Number(process.env.SYNC_SEED ?? 1);
+
+// Restarts are many, and these libraries hold nothing that one should clear.
+for (const name of [
+  'date-fns/constants',
+  'date-fns/parseISO',
+  'i18next',
+  'immer',
+  'uuid',
+  'zustand',
+]) {
+  const loaded = jest.requireActual(name);
+  jest.doMock(name, () => loaded);
+}
+
+const world = worldPerTest();
+const sum = numbers => numbers.reduce((a, b) => a + b, 0);
+
+async function check(schedule) {
+  const {phone, rightWeights} = await play(world, schedule);
+  const {samples} = phone.health;
+  const records = await phone.serverRecords();
+  const walked = records.filter(record => record.uploadedSteps > 0);
+
+  // A shared-out record leaves a fraction of a step to round on each day.
+  const rounding = schedule.wholeDays ? 1 : 0;
+  walked.forEach(({uploadedSteps, startsAt, endsAt}, index) => {
+    const truth = mergedSteps(
+      samples,
+      Date.parse(startsAt),
+      Date.parse(endsAt),
+    );
+    expect(Math.abs(uploadedSteps - truth)).toBeLessThanOrEqual(rounding);
+    expect(startsAt >= (walked[index - 1]?.endsAt ?? '')).toBe(true);
+  });
+  const surplus =
+    sum(walked.map(day => day.uploadedSteps)) -
+    sum(samples.map(sample => sample.steps));
+  expect(Math.abs(surplus)).toBeLessThanOrEqual(rounding * walked.length);
+
+  if (!schedule.events.some(({type}) => type === 'fly')) {
+    for (const {date, uploadedSteps} of walked) {
+      const ofDay = samples.filter(({start}) => localDay(start) === date);
+      expect(uploadedSteps).toBe(sum(ofDay.map(sample => sample.steps)));
+    }
+  }
+
+  for (const [date, right] of rightWeights) {
+    const weightKg = records.find(day => day.date === date)?.weightKg ?? null;
+    expect(right).toContain(weightKg);
+    expect(phone.day(date).weightKg).toBe(weightKg);
+  }
+  expect(phone.app.getSteps()).toEqual(await phone.serverSteps());
+  expect(phone.backlog()).toEqual({pendingDays: 0, refusals: []});
+
+  const sent = phone.takeUploads().flatMap(({body}) => body?.records ?? []);
+  expect(sent.filter(day => day.steps === 0)).toEqual([]);
+  await phone.app.syncOrThrow();
+  expect(phone.network.requests.map(({url}) => url)).not.toContain(
+    '/sync?since=0',
+  );
+  expect(phone.takeUploads()).toEqual([]);
+}
+
+it(
+  'counts every step once and keeps the last weight, whatever goes wrong',
+  () => fc.assert(fc.asyncProperty(schedules, check), {numRuns, seed}),
+  60_000 + numRuns * 2000,
+);
