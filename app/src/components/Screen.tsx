@@ -86,6 +86,7 @@ export function Screen({
         {title !== undefined && <Header title={title} actions={actions} />}
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, !footer && clearance]}>

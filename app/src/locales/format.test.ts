@@ -27,7 +27,7 @@ test('days are shown as written', () => {
 test.each([
   [null, '1月10日(日) 9:00'],
   ['2027-01-10T14:05', '1月10日(日) 9:00〜14:05'],
-  ['2027-02-01T12:00', '1月10日(日) 9:00〜2月1日(月) 12:00'],
+  ['2027-02-01T12:00', '1月10日(日) 9:00〜\n2月1日(月) 12:00'],
 ])('an event that ends at %s', (localEnd, text) => {
   expect(ja.eventTime({localStart: '2027-01-10T09:00', localEnd})).toBe(text);
 });

@@ -67,11 +67,10 @@ function createFormat(language: Language) {
         return start;
       }
       const endsThatDay = localEnd.slice(0, 10) === localStart.slice(0, 10);
-      return (
-        start +
-        through +
-        write(localEnd, endsThatDay ? patterns.time : dayAndTime)
-      );
+      const end = endsThatDay
+        ? write(localEnd, patterns.time)
+        : `\n${write(localEnd, dayAndTime)}`;
+      return start + through + end;
     },
     range: (from: string, to: string) =>
       from === to ? from : from + through + to,

@@ -1,5 +1,6 @@
 export const en = {
   greeting: 'Hello, {{name}}',
+  stepsOn: 'Steps on {{day}}',
   refresh: 'Refresh',
   settings: 'Settings',
   ring: {
@@ -11,7 +12,7 @@ export const en = {
   cards: {
     calories: 'Calories burned',
     savings: 'Medical savings today (estimate)',
-    totalSavings: 'Medical savings in all (estimate)',
+    totalSavings: 'Medical savings\nin all (estimate)',
     streak: 'Goal streak',
     days_one: '{{number}} day',
     days_other: '{{number}} days',
@@ -50,8 +51,8 @@ export const en = {
     chooseNickname: 'Choose a new nickname',
   },
   grid: {
-    summary_one: 'Goal reached on {{count}} day, {{steps}} in all',
-    summary_other: 'Goal reached on {{count}} days, {{steps}} in all',
+    summary_one: 'Goal reached on {{count}} day\n{{steps}} in all',
+    summary_other: 'Goal reached on {{count}} days\n{{steps}} in all',
     day: '{{day}}: {{steps}}',
     goalDay: '{{day}}: {{steps}}, goal reached',
     fewer: 'Fewer steps',
@@ -69,7 +70,8 @@ export const en = {
     weightLogged: 'Logged on {{day}}',
     weightAssumed: 'Assumed, as you have logged none',
     result: 'Calories',
-    resultSum: '{{weight}} × {{distance}} × {{factor}}, rounded',
+    resultSum:
+      '{{weight}} × {{distance}} × {{factor}}\nWalking 1 km burns about {{factor}} kcal for each kg.',
     invitation:
       'This figure assumes a weight of {{weight}}. Enter yours for a closer one.',
     week: 'This week',
@@ -96,6 +98,7 @@ export const en = {
 
 export const ja: typeof en = {
   greeting: 'こんにちは、{{name}}さん',
+  stepsOn: '{{day}}の歩数',
   refresh: '更新',
   settings: '設定',
   ring: {
@@ -106,8 +109,8 @@ export const ja: typeof en = {
   },
   cards: {
     calories: '消費カロリー',
-    savings: '今日の医療費削減額（推計）',
-    totalSavings: '累計の医療費削減額（推計）',
+    savings: '今日の医療費\n削減額（推計）',
+    totalSavings: '累計の医療費\n削減額（推計）',
     streak: '目標の連続達成',
     days_one: '{{number}}日',
     days_other: '{{number}}日',
@@ -166,7 +169,8 @@ export const ja: typeof en = {
     weightLogged: '{{day}}の記録',
     weightAssumed: '記録がないため、仮の値です',
     result: '消費カロリー',
-    resultSum: '{{weight}} × {{distance}} × {{factor}}（四捨五入）',
+    resultSum:
+      '{{weight}} × {{distance}} × {{factor}}\n1 km 歩くと、体重 1 kg あたり約 {{factor}} kcal を消費します。',
     invitation:
       '体重を {{weight}} として計算しています。体重を入力すると、より正確になります。',
     week: '今週',

@@ -85,10 +85,10 @@ export const en = {
 export const ja: typeof en = {
   welcome: {
     tagline: 'ようこそ。いっしょに歩きましょう。',
-    official: '{{town}}の公式ウォーキングアプリへようこそ。',
-    steps: '毎日の歩数・距離・カロリーがひと目でわかります',
-    together: 'ご近所や職場の仲間と、励まし合って歩けます',
-    tour: '歩いた距離で、47都道府県を旅します',
+    official: 'ようこそ！\n{{town}}の公式ウォーキングアプリ',
+    steps: '歩数・距離・カロリーがひと目で',
+    together: 'ご近所や職場の仲間といっしょに',
+    tour: '歩いた距離で、47都道府県の旅へ',
     start: 'はじめる',
   },
   signedOut: {
@@ -110,11 +110,11 @@ export const ja: typeof en = {
   progress: '{{total}}ページ中{{reached}}ページ目',
   nickname: {
     title: '何とお呼びしましょう？',
-    why: 'ランキングで、ほかの参加者に表示される名前です。',
+    why: 'ランキングに表示される名前です。',
   },
   about: {
     title: 'あなたについて',
-    why: '年齢に合わせて、1日の目標を決めます。ほかの参加者には表示されません。',
+    why: '年齢に合わせて、1日の目標を決めます。\nほかの参加者には表示されません。',
   },
   body: {
     title: '身長と体重',
@@ -126,7 +126,7 @@ export const ja: typeof en = {
   },
   group: {
     title: 'グループで歩きますか？',
-    why: '会社やサークルのコードをお持ちの方は、入力してください。',
+    why: '会社やサークルのコードをお持ちの方は、\nここに入力してください。',
   },
   sharing: {
     title: '登録の前にご確認ください',
@@ -149,7 +149,7 @@ export const ja: typeof en = {
     year: '{{year}}年（{{era}}年）',
     height: '身長（cm）',
     weight: '体重（kg・任意）',
-    weightHint: '体重は、ほかの参加者にも職員にも表示されません。',
+    weightHint: 'ほかの参加者や職員には表示されません。',
     area: 'お住まいの地区',
     outside: '市区町村外',
     groupCode: 'グループコード（任意）',

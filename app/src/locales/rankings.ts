@@ -74,10 +74,9 @@ export const en = {
   },
   share: {
     button: 'Share my result',
-    result:
-      '$t(common.appName) ranking ({{list}}, {{dates}}): {{place}}, with {{steps}}!',
+    result: '{{app}} ranking ({{list}}, {{dates}}): {{place}}, with {{steps}}!',
     invitation:
-      'Walk with us in “{{name}}”! Open the $t(common.appName) app and enter the group code {{joinCode}}.',
+      'Walk with us in “{{name}}”! Open the {{app}} app and enter the group code {{joinCode}}.',
   },
   cheer: {
     send: 'Cheer',
@@ -162,9 +161,9 @@ export const ja: typeof en = {
   share: {
     button: '結果を共有',
     result:
-      '$t(common.appName)のランキング（{{list}}・{{dates}}）は、{{steps}}で{{place}}でした！',
+      '{{app}}のランキング（{{list}}・{{dates}}）は、{{steps}}で{{place}}でした！',
     invitation:
-      '「{{name}}」で一緒に歩きませんか？ $t(common.appName)のアプリで、グループコード {{joinCode}} を入力してください。',
+      '「{{name}}」で一緒に歩きませんか？ {{app}}のアプリで、グループコード {{joinCode}} を入力してください。',
   },
   cheer: {
     send: '応援',

@@ -111,7 +111,7 @@ export const ja: typeof en = {
   },
   events: {
     label: 'イベントのお知らせ',
-    detail: '次のイベントをホームに表示します。',
+    detail: '次の予定をホームに表示します。',
   },
   language: {title: '言語（Language）', device: '端末の設定に合わせる'},
   group: {

@@ -65,7 +65,9 @@ export function Home() {
         <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
       }>
       <HealthBanner />
-      <Text style={styles.date}>{format.day(today)}</Text>
+      <Text style={styles.date}>
+        {t('home.stepsOn', {day: format.day(today)})}
+      </Text>
       <GoalRing steps={figures.steps} />
       <CheersReceived />
       <StaffNotices />

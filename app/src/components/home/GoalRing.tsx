@@ -7,8 +7,8 @@ import {useFormat} from '../../locales/format';
 import {useUser} from '../../stores/account';
 import {colors, space} from '../../theme';
 
-const DIAMETER = 232;
-const STROKE = 14;
+const DIAMETER = 212;
+const STROKE = 12;
 const CENTRE = DIAMETER / 2;
 const RADIUS = CENTRE - STROKE / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

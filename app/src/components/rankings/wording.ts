@@ -54,6 +54,7 @@ export function useRankingWording() {
         list: ranksTeams(snapshot.scope)
           ? me.label
           : t(`rankings.circles.${snapshot.scope}`),
+        app: t('common.appName'),
         dates: dates(snapshot),
         place: place(snapshot, me),
         steps: format.steps(me.steps),

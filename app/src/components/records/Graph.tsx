@@ -16,6 +16,7 @@ const MAX_LABEL_SCALE = 1.25;
 /** The width of one of the font's digits, in ems. */
 const DIGIT_WIDTH = 0.76;
 const WEIGHT_MARGIN_KG = 1;
+const LOWEST_AXIS_TOP = 100;
 const BAR_SHARE = 0.66;
 
 export const GRAPH_STROKES = {
@@ -59,7 +60,7 @@ export function Graph({
   const kilograms = weights.map(entry => entry.weightKg);
   const barAxis = roundAxis(
     0,
-    Math.max(goal ?? 0, ...bars.map(bar => bar.value)),
+    Math.max(goal ?? LOWEST_AXIS_TOP, ...bars.map(bar => bar.value)),
   );
   const weightAxis =
     weights.length > 0
@@ -78,7 +79,7 @@ export function Graph({
   const x = (day: Day) => left + (daysBetween(first, day) + 0.5) * slot;
   const y = (axis: Axis, value: number) =>
     foot - axis.share(value) * (foot - top);
-  const daysPerLabel = Math.ceil(dateWidth / slot);
+  const daysPerLabel = Math.ceil((dateWidth + space.sm) / slot);
   const labelled = bars.filter(
     (_, index) => (bars.length - 1 - index) % daysPerLabel === 0,
   );

@@ -41,7 +41,7 @@ export function PageHeading({page}: {page: Page}) {
 }
 
 const styles = StyleSheet.create({
-  heading: {gap: space.md},
+  heading: {gap: space.md, paddingBottom: space.sm},
   progress: {flexDirection: 'row', gap: space.xs, paddingVertical: space.md},
   mark: {
     flex: 1,

@@ -1,17 +1,18 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, ClipPath, Defs, G, Path} from 'react-native-svg';
 import {Icon} from '../../components/Icon';
 import {colors} from '../../theme';
 
-const SIZE = 168;
-
 /** A walker before hills and houses, inside a nearly closed goal ring. */
 export function TownScene() {
+  const size = Math.round(useWindowDimensions().height / 4);
   return (
-    <View aria-hidden style={styles.scene}>
+    <View
+      aria-hidden
+      style={[styles.scene, {width: size, height: size, paddingTop: size / 3}]}>
       <Svg
-        width={SIZE}
-        height={SIZE}
+        width={size}
+        height={size}
         viewBox="0 0 200 200"
         style={StyleSheet.absoluteFill}>
         <Defs>
@@ -51,7 +52,7 @@ export function TownScene() {
         />
       </Svg>
       <View>
-        <Icon name="walk" size={SIZE / 2} />
+        <Icon name="walk" size={size / 2} />
       </View>
     </View>
   );
@@ -59,10 +60,7 @@ export function TownScene() {
 
 const styles = StyleSheet.create({
   scene: {
-    width: SIZE,
-    height: SIZE,
     alignSelf: 'center',
     alignItems: 'center',
-    paddingTop: SIZE / 3,
   },
 });

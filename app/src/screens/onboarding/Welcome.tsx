@@ -20,13 +20,7 @@ export function Welcome({navigation}: ScreenProps<'Welcome'>) {
   const town = useFreshTown().config?.municipalityName;
   const reason = useAccount(account => account.signedOutReason);
   return (
-    <Screen
-      footer={
-        <PillButton
-          label={t('onboarding.welcome.start')}
-          onPress={() => navigation.navigate('SignUp')}
-        />
-      }>
+    <Screen>
       {reason && (
         <Notice
           tone={reason === 'deleted' ? 'success' : 'warning'}
@@ -53,7 +47,11 @@ export function Welcome({navigation}: ScreenProps<'Welcome'>) {
         <Point icon="crown" text={t('onboarding.welcome.together')} />
         <Point icon="image-filter-hdr" text={t('onboarding.welcome.tour')} />
       </Card>
-      <View>
+      <View style={styles.buttons}>
+        <PillButton
+          label={t('onboarding.welcome.start')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
         <PillButton
           kind="secondary"
           label={t('onboarding.restore.open')}
@@ -81,9 +79,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: space.sm,
-    paddingTop: space.lg,
   },
   name: {textAlign: 'center', color: colors.navy},
   tagline: {textAlign: 'center', color: colors.secondaryText},
+  buttons: {gap: space.sm},
   links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
 });
