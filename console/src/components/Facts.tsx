@@ -1,0 +1,27 @@
+import {Box, Typography} from '@mui/material';
+import {Fragment, type ReactNode} from 'react';
+
+export function Facts({facts}: {facts: [label: string, value: ReactNode][]}) {
+  return (
+    <Box
+      component="dl"
+      display="grid"
+      gridTemplateColumns={{sm: 'fit-content(15rem) 1fr'}}
+      gap="12px 40px"
+      m={0}>
+      {facts.map(([label, value]) => (
+        <Fragment key={label}>
+          <Typography component="dt" color="text.secondary">
+            {label}
+          </Typography>
+          <Typography
+            component="dd"
+            whiteSpace="pre-wrap"
+            sx={{overflowWrap: 'anywhere'}}>
+            {value}
+          </Typography>
+        </Fragment>
+      ))}
+    </Box>
+  );
+}

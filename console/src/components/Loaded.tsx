@@ -1,0 +1,33 @@
+import {Alert, Button, CircularProgress, Stack} from '@mui/material';
+import type {ReactNode} from 'react';
+import {useRefresh} from 'react-admin';
+import {texts} from '../locales';
+
+interface Props<Data> {
+  query: {data?: Data; error: Error | null};
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws a query's data, or that it is on its way, or why it did not come. */
+export function Loaded<Data>({query: {data, error}, children}: Props<Data>) {
+  const {common} = texts();
+  const refresh = useRefresh();
+  return (
+    <>
+      {error && (
+        <Alert
+          severity="error"
+          sx={{alignItems: 'center'}}
+          action={<Button onClick={refresh}>{common.retry}</Button>}>
+          {error.message}
+        </Alert>
+      )}
+      {data && children(data)}
+      {!data && !error && (
+        <Stack alignItems="center" p={6}>
+          <CircularProgress aria-label={common.loading} />
+        </Stack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import KeyIcon from '@mui/icons-material/Key';
+import {ListItemIcon, MenuItem, Typography} from '@mui/material';
+import type {ReactNode} from 'react';
+import {AppBar, Layout, Logout, UserMenu, useUserMenu} from 'react-admin';
+import {Link} from 'react-router-dom';
+import {texts} from '../locales';
+import {ConsoleMenu} from './ConsoleMenu';
+
+function PasswordMenuItem() {
+  return (
+    <MenuItem component={Link} to="/password" onClick={useUserMenu()?.onClose}>
+      <ListItemIcon>
+        <KeyIcon fontSize="small" />
+      </ListItemIcon>
+      {texts().account.changePassword}
+    </MenuItem>
+  );
+}
+
+function ConsoleAppBar() {
+  return (
+    <AppBar
+      alwaysOn
+      userMenu={
+        <UserMenu>
+          <PasswordMenuItem />
+          <Logout />
+        </UserMenu>
+      }>
+      <Typography noWrap flex={1} fontWeight={700}>
+        {texts().common.consoleName}
+      </Typography>
+    </AppBar>
+  );
+}
+
+export function ConsoleLayout({children}: {children: ReactNode}) {
+  return (
+    <Layout appBarAlwaysOn appBar={ConsoleAppBar} menu={ConsoleMenu}>
+      {children}
+    </Layout>
+  );
+}

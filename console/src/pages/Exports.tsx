@@ -1,0 +1,56 @@
+import {
+  exportRangeSchema,
+  periodStart,
+  rankingExportSchema,
+} from '@village-walk/core';
+import {download} from '../api/download';
+import {withQuery} from '../api/request';
+import {useToday} from '../api/useToday';
+import {CalendarInput} from '../components/CalendarInput';
+import {FieldRow} from '../components/FieldRow';
+import {Page, Section} from '../components/Page';
+import {Panel} from '../components/Panel';
+import {ServerForm} from '../components/ServerForm';
+import {texts} from '../locales';
+import {ScopeInputs} from './rankings/ScopeInputs';
+
+export function Exports() {
+  const t = texts().exports;
+  const today = useToday();
+  const thisMonth = {from: periodStart('month', today), to: today};
+  const rangeInputs = (
+    <FieldRow sx={{mt: 2}}>
+      <CalendarInput type="date" source="from" label={t.from} />
+      <CalendarInput type="date" source="to" label={t.to} />
+    </FieldRow>
+  );
+  return (
+    <Page title={t.title} lead={t.lead}>
+      <Panel>
+        <Section title={t.rankings} lead={t.rankingsLead}>
+          <ServerForm
+            schema={rankingExportSchema}
+            defaultValues={{scope: 'individual-all', ...thisMonth}}
+            submitLabel={t.downloadRankings}
+            submit={query => download(withQuery('exports/rankings', query))}>
+            <FieldRow sx={{mt: 2}}>
+              <ScopeInputs />
+            </FieldRow>
+            {rangeInputs}
+          </ServerForm>
+        </Section>
+      </Panel>
+      <Panel>
+        <Section title={t.statistics} lead={t.statisticsLead}>
+          <ServerForm
+            schema={exportRangeSchema}
+            defaultValues={thisMonth}
+            submitLabel={t.downloadStatistics}
+            submit={query => download(withQuery('exports/statistics', query))}>
+            {rangeInputs}
+          </ServerForm>
+        </Section>
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,101 @@
+import CopyIcon from '@mui/icons-material/ContentCopy';
+import {IconButton, Stack, Tooltip, Typography} from '@mui/material';
+import {type Group, groupInputSchema} from '@village-walk/core';
+import {DataTable, TextInput, useNotify} from 'react-admin';
+import {request} from '../api/request';
+import {ActionsColumn} from '../components/ActionsColumn';
+import {ChangeDialog, NO_FIELDS} from '../components/ChangeDialog';
+import {Page} from '../components/Page';
+import {RemoveDialog} from '../components/RemoveDialog';
+import {ServerList} from '../components/ServerList';
+import {texts} from '../locales';
+import {formatNumber} from '../locales/format';
+
+const Column = DataTable.Col<Group>;
+
+function JoinCode({code}: {code: string}) {
+  const t = texts().groups;
+  const notify = useNotify();
+
+  async function copy() {
+    try {
+      await navigator.clipboard.writeText(code);
+      notify(t.copied, {type: 'success'});
+    } catch {
+      notify(t.copyByHand, {type: 'warning'});
+    }
+  }
+
+  return (
+    <Stack direction="row" alignItems="center" gap={0.5}>
+      <Typography fontFamily="monospace" fontSize="1.15rem" letterSpacing={1}>
+        {code}
+      </Typography>
+      <Tooltip title={t.copy}>
+        <IconButton color="primary" size="large" onClick={copy}>
+          <CopyIcon fontSize="small" />
+        </IconButton>
+      </Tooltip>
+    </Stack>
+  );
+}
+
+function GroupActions({group}: {group: Group}) {
+  const {groups: t, common} = texts();
+  const path = `groups/${group.id}`;
+  return (
+    <>
+      <ChangeDialog
+        label={common.rename}
+        schema={groupInputSchema}
+        defaultValues={group}
+        submit={body => request('PATCH', path, body)}>
+        <TextInput autoFocus source="name" label={t.name} />
+      </ChangeDialog>
+      <ChangeDialog
+        label={t.renew}
+        title={group.name}
+        explanation={t.renewExplanation}
+        schema={NO_FIELDS}
+        submit={body => request('POST', `${path}/renew-code`, body)}
+      />
+      <RemoveDialog
+        name={group.name}
+        path={path}
+        explanation={t.removeExplanation}
+      />
+    </>
+  );
+}
+
+export function Groups() {
+  const t = texts().groups;
+  const add = (
+    <ChangeDialog
+      variant="contained"
+      label={t.add}
+      schema={groupInputSchema}
+      submit={body => request('POST', 'groups', body)}>
+      <TextInput autoFocus source="name" label={t.name} />
+    </ChangeDialog>
+  );
+  return (
+    <Page title={t.title} lead={t.lead} action={add}>
+      <ServerList resource="groups" searchLabel={t.search} empty={t.empty}>
+        <Column label={t.name} render={group => <b>{group.name}</b>} />
+        <Column
+          label={t.code}
+          render={group => <JoinCode code={group.joinCode} />}
+        />
+        <Column
+          label={t.members}
+          align="right"
+          render={group => formatNumber(group.memberCount)}
+        />
+        <ActionsColumn<Group>
+          render={group => <GroupActions group={group} />}
+        />
+      </ServerList>
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import type {WalkerDay} from '@village-walk/core';
+import {DataTable} from 'react-admin';
+import {Page} from '../../components/Page';
+import {texts} from '../../locales';
+import {DayList} from './DayList';
+import {WalkerLink} from './WalkerLink';
+
+export function Review() {
+  const {review: t, days} = texts();
+  return (
+    <Page title={t.title} lead={t.lead}>
+      <DayList resource="review-days" searchLabel={t.search} empty={t.empty}>
+        <DataTable.Col<WalkerDay>
+          label={days.walker}
+          render={day => (
+            <WalkerLink id={day.userId}>{day.nickname}</WalkerLink>
+          )}
+        />
+      </DayList>
+    </Page>
+  );
+}

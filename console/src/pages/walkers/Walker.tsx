@@ -1,0 +1,68 @@
+import BackIcon from '@mui/icons-material/ArrowBack';
+import {Button} from '@mui/material';
+import type {StaffWalker} from '@village-walk/core';
+import {Link, useParams} from 'react-router-dom';
+import {useServerData} from '../../api/queries';
+import {Facts} from '../../components/Facts';
+import {Loaded} from '../../components/Loaded';
+import {Page, Section} from '../../components/Page';
+import {Panel} from '../../components/Panel';
+import {TownTime} from '../../components/TownTime';
+import {texts} from '../../locales';
+import {formatDay} from '../../locales/format';
+import {ChangeList} from '../ChangeLog';
+import {DayList} from './DayList';
+import {RankingState} from './RankingState';
+import {WalkerActions} from './WalkerActions';
+
+const ROWS_PER_LIST = 10;
+
+function WalkerDetails({walker}: {walker: StaffWalker}) {
+  const {walkers: t, days, changes} = texts();
+  const {id, lastWalkedOn} = walker;
+  return (
+    <>
+      <Panel>
+        <Facts
+          facts={[
+            [t.supportNumber, walker.supportNumber],
+            [t.area, walker.areaName ?? t.outside],
+            [t.group, walker.groupName ?? t.none],
+            [t.signedUp, <TownTime at={walker.createdAt} />],
+            [t.lastWalked, lastWalkedOn ? formatDay(lastWalkedOn) : t.none],
+            [t.inRankings, <RankingState walker={walker} />],
+          ]}
+        />
+        <WalkerActions walker={walker} />
+      </Panel>
+      <Section title={days.title}>
+        <DayList
+          resource={`walkers/${id}/days`}
+          perPage={ROWS_PER_LIST}
+          empty={days.empty}
+        />
+      </Section>
+      <Section title={changes.title}>
+        <ChangeList filter={{userId: id}} perPage={ROWS_PER_LIST} />
+      </Section>
+    </>
+  );
+}
+
+export function Walker() {
+  const t = texts().walkers;
+  const query = useServerData<StaffWalker>(`walkers/${useParams().id}`);
+  return (
+    <Page
+      title={query.data?.nickname ?? t.title}
+      action={
+        <Button component={Link} to="/walkers" startIcon={<BackIcon />}>
+          {t.all}
+        </Button>
+      }>
+      <Loaded query={query}>
+        {walker => <WalkerDetails walker={walker} />}
+      </Loaded>
+    </Page>
+  );
+}

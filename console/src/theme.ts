@@ -1,0 +1,109 @@
+import type {RaThemeOptions} from 'react-admin';
+
+export const colors = {
+  navy: '#133E87',
+  white: '#FFFFFF',
+  row: '#EAF8FF',
+  line: '#C9DFE8',
+  bar: '#428BFF',
+  text: '#1A1A1A',
+  secondaryText: '#4A4A4A',
+  medals: ['#FFD700', '#C0C0C0', '#CD7F32'],
+};
+
+const ground = 'linear-gradient(135deg, #FFFFFF, #B1F0F7) fixed';
+const shadow = '0 2px 8px rgba(19, 62, 135, 0.14)';
+const heading = (fontSize: string) => ({
+  fontSize,
+  fontWeight: 700,
+  lineHeight: 1.4,
+});
+
+export const theme: RaThemeOptions = {
+  palette: {
+    primary: {main: colors.navy},
+    secondary: {main: colors.navy},
+    success: {main: '#1B5E20'},
+    warning: {main: '#7A4300', light: '#FF8C00'},
+    error: {main: '#A31515'},
+    text: {primary: colors.text, secondary: colors.secondaryText},
+    divider: colors.line,
+  },
+  shape: {borderRadius: 12},
+  sidebar: {width: 232, closedWidth: 0},
+  typography: {
+    // Windows ships the app's typeface, so staff need not download its 9 MB.
+    fontFamily:
+      '"BIZ UDPGothic", "Hiragino Sans", "Noto Sans CJK JP", sans-serif',
+    h1: heading('1.75rem'),
+    h2: heading('1.2rem'),
+    h6: heading('1.2rem'),
+    body2: {fontSize: '1rem'},
+    caption: {fontSize: '0.875rem'},
+    button: {textTransform: 'none', fontWeight: 700, fontSize: '1rem'},
+  },
+  components: {
+    MuiCssBaseline: {styleOverrides: {body: {background: ground}}},
+    MuiAlert: {styleOverrides: {message: {overflowWrap: 'anywhere'}}},
+    MuiAppBar: {defaultProps: {elevation: 0}},
+    MuiButton: {
+      defaultProps: {disableElevation: true},
+      styleOverrides: {
+        root: {borderRadius: 24, minHeight: 44, whiteSpace: 'nowrap'},
+        contained: {paddingInline: 24},
+        outlined: {paddingInline: 20},
+        text: {paddingInline: 12},
+      },
+    },
+    MuiCard: {styleOverrides: {root: {borderRadius: 18, boxShadow: shadow}}},
+    MuiChip: {styleOverrides: {root: {fontSize: '0.875rem'}}},
+    MuiTableCell: {
+      styleOverrides: {
+        root: {borderColor: colors.line, height: 56},
+        head: {
+          color: colors.navy,
+          fontWeight: 700,
+          whiteSpace: 'nowrap',
+          '&&&': {backgroundColor: colors.row},
+        },
+      },
+    },
+    MuiTextField: {defaultProps: {variant: 'outlined', fullWidth: true}},
+    RaDataTable: {styleOverrides: {root: {overflowX: 'auto'}}},
+    RaLayout: {
+      styleOverrides: {
+        root: {
+          background: 'none',
+          minWidth: 0,
+          '& .RaLayout-content': {background: 'none', minWidth: 0, padding: 0},
+        },
+      },
+    },
+    RaSidebar: {
+      styleOverrides: {
+        root: {
+          '&.MuiDrawer-docked .RaSidebar-fixed': {
+            background: colors.white,
+            boxShadow: shadow,
+          },
+        },
+      },
+    },
+    RaMenuItemLink: {
+      styleOverrides: {
+        root: {
+          minHeight: '44px !important',
+          marginInline: 10,
+          borderRadius: 22,
+          color: colors.text,
+          '& .RaMenuItemLink-icon': {color: colors.navy},
+          '&.RaMenuItemLink-active': {
+            background: colors.row,
+            color: colors.navy,
+            fontWeight: 700,
+          },
+        },
+      },
+    },
+  },
+};
