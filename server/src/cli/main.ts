@@ -1,4 +1,4 @@
-import {program} from 'commander';
+import {type Command, program} from 'commander';
 import {description, version} from '../../../package.json';
 import {adminCommand} from './admin';
 import {backupCommand, restoreCommand} from './backup';
@@ -23,6 +23,14 @@ function explain(error: unknown): string {
   return cause ? `${message}: ${explain(cause)}` : message;
 }
 
+/** Commander puts its "Did you mean" on a line of its own. */
+function keepErrorsToOneLine(command: Command) {
+  command.configureOutput({
+    outputError: (text, write) => write(text.replace(/\n(?=.)/g, ' ')),
+  });
+  command.commands.forEach(keepErrorsToOneLine);
+}
+
 program
   .name('village-walk')
   .description(description)
@@ -35,9 +43,9 @@ program
   .addCommand(photosCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
-  .addCommand(moveCommand)
-  .parseAsync()
-  .catch(error => {
-    console.error(`error: ${explain(error)}`);
-    process.exitCode = 1;
-  });
+  .addCommand(moveCommand);
+keepErrorsToOneLine(program);
+program.parseAsync().catch(error => {
+  console.error(`error: ${explain(error)}`);
+  process.exitCode = 1;
+});

@@ -4,10 +4,17 @@ export interface DataOptions {
   data: string;
 }
 
+function folder(path: string) {
+  if (path === '') {
+    throw new InvalidArgumentError('Give a folder.');
+  }
+  return path;
+}
+
 export const dataOption = (defaultFolder = 'data') =>
-  new Option('--data <dir>', 'the folder of the SQLite database').default(
-    defaultFolder,
-  );
+  new Option('--data <dir>', 'the folder of the SQLite database')
+    .argParser(folder)
+    .default(defaultFolder);
 
 export const wholeNumber = (min: number, max: number) => (text: string) => {
   const value = Number(text);

@@ -19,7 +19,7 @@ export interface ServiceOptions extends DataOptions {
   port: number;
   logLevel: LogLevel;
   trustProxy?: string;
-  preview?: boolean;
+  demo?: {groups: {name: string; joinCode: string}[]};
 }
 
 async function listen(api: Api, {host, port}: ServiceOptions) {
@@ -35,7 +35,7 @@ async function listen(api: Api, {host, port}: ServiceOptions) {
 async function announce(
   context: Context,
   address: string,
-  {data, preview}: ServiceOptions,
+  {data, demo}: ServiceOptions,
 ) {
   const missingPhotos = await countMissingPhotos(context.db);
   // Made only now, so that a start that fails cannot swallow the password.
@@ -44,9 +44,11 @@ async function announce(
     context.dbLocation.engine === 'sqlite'
       ? `npx village-walk ${words} --data "${data}"`
       : `npx village-walk ${words}`;
+  const group = demo?.groups[0];
   const lines = [
     `Village Walk is listening at ${address}`,
-    preview && `  App preview:   ${address}/app/  (a sample town)`,
+    demo && `  App preview:   ${address}/app/  (a sample town)`,
+    group && `  A group code to try: ${group.joinCode} (${group.name})`,
     `  Staff console: ${address}/admin/`,
     password
       ? `  Sign in as ${FIRST_USERNAME}. Shown only this once, the password: ${password}`
@@ -68,7 +70,7 @@ export async function runService(context: Context, options: ServiceOptions) {
     trustProxy: options.trustProxy,
   });
   servePages(api, '/admin', CONSOLE_FOLDER);
-  if (options.preview) {
+  if (options.demo) {
     servePages(api, '/app', PREVIEW_FOLDER);
   }
   const chosenPassword = adminPasswordFromEnvironment();

@@ -2,9 +2,18 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {languageOf} from './language';
 import {Refusal} from './refusal';
 
+/** A row was deleted between a request's reading it and referring to it. */
+const BROKEN_REFERENCE = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     return error;
+  }
+  if (BROKEN_REFERENCE.includes(error.code)) {
+    return new Refusal(409, 'changed_meanwhile', {
+      ja: 'ほかの操作と重なったため、保存できませんでした。もう一度お試しください。',
+      en: 'Another change came at the same moment, so this one was not saved. Please try again.',
+    });
   }
   if (error.statusCode === 413) {
     const kilobytes = Math.floor(request.routeOptions.bodyLimit / 1024);

@@ -22,6 +22,7 @@ export function servePages(api: Api, prefix: string, root: string) {
       root,
       prefix,
       redirect: true,
+      suppressWarning: true,
       cacheControl: false,
       setHeaders: (reply, path) => {
         const isNamedByContent = basename(dirname(path)) === 'assets';

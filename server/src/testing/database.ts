@@ -25,3 +25,16 @@ export async function createTestDatabase() {
     drop: () => runOnPostgres(`drop database ${name} with (force)`),
   };
 }
+
+/** Every row of every table, in an order that both engines share. */
+export async function everyRow(db) {
+  const tables = {};
+  for (const {name} of await db.introspection.getTables()) {
+    const rows = await db.selectFrom(name).selectAll().execute();
+    tables[name] = rows.map(row => JSON.stringify(row)).sort();
+  }
+  return tables;
+}
+
+export const describeOnPostgres = (name, tests) =>
+  (postgresUrl ? describe : describe.skip)(name, tests);

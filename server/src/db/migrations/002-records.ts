@@ -1,6 +1,7 @@
+import {sql} from 'kysely';
 import {type Migration, ofWalker, required} from '../columns';
 
-export const records: Migration = async ({schema}) => {
+export const records: Migration = async ({schema}, engine) => {
   await schema
     .createTable('records')
     .addColumn('walkerId', 'integer', ofWalker)
@@ -12,6 +13,8 @@ export const records: Migration = async ({schema}) => {
     .addColumn('endsAt', 'bigint')
     .addColumn('updatedAt', 'bigint', required)
     .addPrimaryKeyConstraint('recordsKey', ['walkerId', 'date'])
+    // Keeps a walker's days side by side on disk, however far apart they came.
+    .modifyEnd(engine === 'sqlite' ? sql`without rowid` : sql``)
     .execute();
   await schema
     .createTable('weights')
