@@ -1,0 +1,173 @@
+import {periodStart, shiftDay} from '@village-walk/core';
+import {formats} from '../app/src/locales/format';
+import {daysAgo, expect, test, today} from './support';
+
+const {en} = formats;
+const inTokyo = (day: string, time: string) =>
+  Date.parse(`${day}T${time}+09:00`);
+
+test('acceptance 5: steps wait in airplane mode, and are sent on reconnecting', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const [morning, noon] = ['09:00', '12:00'].map(time =>
+    inTokyo(today(), time),
+  );
+  await phone.page.clock.setFixedTime(morning);
+  await phone.signUp();
+  await expect(phone.text('Everything is sent')).toBeVisible();
+
+  await phone.set({airplaneMode: true});
+  await phone.page.clock.setFixedTime(noon);
+  await phone.setSteps(6500);
+  await phone.tap('Sync now');
+  await expect(phone.text('6,500')).toBeVisible();
+  await expect(phone.text('1 day is waiting to be sent')).toBeVisible();
+  await expect(phone.text(/server cannot be reached/)).toBeVisible();
+  await expect(phone.text(`Last synced ${en.moment(morning)}`)).toBeVisible();
+  expect(await phone.askServer('/records')).toMatchObject({
+    records: [{steps: 5000}],
+  });
+
+  await phone.set({airplaneMode: false});
+  await expect(phone.text('Everything is sent')).toBeVisible();
+  await expect(phone.text(`Last synced ${en.moment(noon)}`)).toBeVisible();
+  expect(await phone.askServer('/records')).toMatchObject({
+    records: [{steps: 6500}],
+  });
+});
+
+test('Home and Records draw while the server hangs', async ({openPhone}) => {
+  const phone = await openPhone();
+  await phone.signUp();
+  await expect(phone.text('Everything is sent')).toBeVisible();
+
+  await phone.page.route(
+    url => !url.pathname.startsWith('/app/'),
+    () => {},
+  );
+  await phone.setSteps(7000);
+  await phone.restart();
+  await expect(phone.text('7,000')).toBeVisible();
+  await expect(phone.text('1 day is waiting to be sent')).toBeVisible();
+  await expect(phone.button('Sync now')).toHaveAttribute('aria-busy', 'true');
+  await phone.openTab('Records');
+  await expect(phone.text('Waiting to be sent').first()).toBeVisible();
+});
+
+test('Home rolls over at midnight, keeping the last steps of the day', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    steps: {[daysAgo(2)]: 8000, [daysAgo(1)]: 7900},
+  });
+  await phone.page.clock.install({time: inTokyo(daysAgo(1), '23:50')});
+  await phone.signUp();
+  await expect(phone.text('100 steps to your goal')).toBeVisible();
+  await expect(phone.text('1 day')).toBeVisible();
+  await expect(phone.text('Everything is sent')).toBeVisible();
+
+  await phone.setSteps(8100, daysAgo(1));
+  await phone.page.clock.fastForward('11:00');
+  await expect(phone.text(`Steps on ${en.day(today())}`)).toBeVisible();
+  await expect(phone.text('0')).toBeVisible();
+  await expect(phone.text('2 days')).toBeVisible();
+  await expect(phone.text(`¥${488 + 494}`)).toBeVisible();
+});
+
+test('without permission Home shows zeros, and Records keeps the history', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await phone.signUp();
+  await expect(phone.text('Everything is sent')).toBeVisible();
+
+  await phone.set({permission: 'denied'});
+  await phone.tap('Refresh');
+  await expect(phone.text('0')).toBeVisible();
+  await expect(phone.text('0 kcal')).toBeVisible();
+  await expect(phone.button('See what to do')).toBeVisible();
+  await phone.openTab('Records');
+  await expect(phone.button(/^Today 5,000 steps/).first()).toBeVisible();
+});
+
+test('a refused day is explained on Home and in its detail', async ({
+  openPhone,
+}) => {
+  const wrongDay = shiftDay(today(), 3);
+  const phone = await openPhone({steps: {[today()]: 5000, [wrongDay]: 700}});
+  await phone.page.clock.setFixedTime(inTokyo(wrongDay, '12:00'));
+  await phone.signUp();
+
+  await expect(phone.text('The server refused 1 day')).toBeVisible();
+  await expect(phone.text(/A future date cannot be recorded/)).toBeVisible();
+  await expect(phone.text('Everything is sent')).toBeHidden();
+  await phone.tap(`${en.day(wrongDay)}: 700 steps`);
+  await expect(phone.alerts).toContainText('A future date cannot be recorded');
+});
+
+test('Home tells the walker what staff have done', async ({
+  openPhone,
+  staff,
+}) => {
+  const phone = await openPhone();
+  const {userId} = await phone.signUp();
+  const reason = 'Reported by another walker';
+  await staff('POST', `/walkers/${userId}/reset-nickname`, {reason});
+  await staff('PUT', `/walkers/${userId}/exclusion`, {excluded: true, reason});
+  await phone.tap('Sync now');
+
+  await expect(phone.text(/taken you out of the rankings/)).toBeVisible();
+  await phone.tap('Choose a new nickname');
+  await expect(phone.field('Nickname')).toBeVisible();
+});
+
+test('calories are explained, compared, and follow a weight entry', async ({
+  openPhone,
+}) => {
+  const wednesday = shiftDay(periodStart('week', today(), -1), 2);
+  const before = (days: number) => shiftDay(wednesday, -days);
+  const phone = await openPhone({
+    steps: {
+      [before(9)]: 5000,
+      [before(6)]: 20_000,
+      [before(2)]: 10_000,
+      [wednesday]: 8000,
+    },
+  });
+  await phone.page.clock.setFixedTime(inTokyo(wednesday, '12:00'));
+  await phone.signUp();
+
+  await phone.tap('193 kcal Calories burned');
+  for (const line of [
+    'Height 170 cm × 0.45',
+    '8,000 steps × 76.5 cm',
+    /^60.0 kg × 6.120 km × 0.525/,
+    `${241 + 193 - 120} kcal more than last week`,
+  ]) {
+    await expect(phone.text(line)).toBeVisible();
+  }
+  await expect(phone.text('This week').locator('..')).toContainText(
+    'Daily average145 kcalTotal434 kcal',
+  );
+
+  await phone.tap("Enter today's weight");
+  await phone.field('Weight').fill('65.4');
+  await phone.tap('Save');
+  await expect(phone.text('Weight saved.')).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.text('210 kcal').first()).toBeVisible();
+  await expect(phone.text(/assumes a weight/)).toBeHidden();
+});
+
+test('savings are explained as an estimate', async ({openPhone}) => {
+  const phone = await openPhone({
+    steps: {[daysAgo(1)]: 14_500, [today()]: 5000},
+  });
+  await phone.signUp();
+
+  await phone.tap('¥305 Medical savings today (estimate)');
+  await expect(phone.text(/This is an estimate/)).toBeVisible();
+  await expect(phone.text('5,000 steps × ¥0.061, rounded down')).toBeVisible();
+  await expect(phone.text('¥1,189')).toBeVisible();
+});
