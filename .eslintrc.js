@@ -5,4 +5,5 @@ module.exports = {
   parserOptions: {requireConfigFile: false},
   ignorePatterns: ['dist/', 'build/', 'test-results/', 'playwright-report/'],
   rules: {'react/react-in-jsx-scope': 'off'},
+  overrides: [{files: ['*.mts'], parser: '@typescript-eslint/parser'}],
 };
