@@ -41,7 +41,7 @@ export function answerError(
 ) {
   const refusal = asRefusal(error, request);
   if (refusal.status >= 500) {
-    request.log.error(error);
+    request.log.error({err: error}, 'request failed');
   }
   return reply.code(refusal.status).send(refusal.body(languageOf(request)));
 }
