@@ -1,18 +1,7 @@
+import {CARD_SHADOW, colors} from '@village-walk/core';
 import type {RaThemeOptions} from 'react-admin';
 
-export const colors = {
-  navy: '#133E87',
-  white: '#FFFFFF',
-  row: '#EAF8FF',
-  line: '#C9DFE8',
-  bar: '#428BFF',
-  text: '#1A1A1A',
-  secondaryText: '#4A4A4A',
-  medals: ['#FFD700', '#C0C0C0', '#CD7F32'],
-};
-
-const ground = 'linear-gradient(135deg, #FFFFFF, #B1F0F7) fixed';
-const shadow = '0 2px 8px rgba(19, 62, 135, 0.14)';
+const ground = `linear-gradient(135deg, ${colors.ground.join()}) fixed`;
 const heading = (fontSize: string) => ({
   fontSize,
   fontWeight: 700,
@@ -23,9 +12,9 @@ export const theme: RaThemeOptions = {
   palette: {
     primary: {main: colors.navy},
     secondary: {main: colors.navy},
-    success: {main: '#1B5E20'},
-    warning: {main: '#7A4300', light: '#FF8C00'},
-    error: {main: '#A31515'},
+    success: {main: colors.green},
+    warning: {main: colors.amber, light: colors.orange},
+    error: {main: colors.red},
     text: {primary: colors.text, secondary: colors.secondaryText},
     divider: colors.line,
   },
@@ -55,7 +44,9 @@ export const theme: RaThemeOptions = {
         text: {paddingInline: 12},
       },
     },
-    MuiCard: {styleOverrides: {root: {borderRadius: 18, boxShadow: shadow}}},
+    MuiCard: {
+      styleOverrides: {root: {borderRadius: 18, boxShadow: CARD_SHADOW}},
+    },
     MuiChip: {styleOverrides: {root: {fontSize: '0.875rem'}}},
     MuiTableCell: {
       styleOverrides: {
@@ -83,8 +74,8 @@ export const theme: RaThemeOptions = {
       styleOverrides: {
         root: {
           '&.MuiDrawer-docked .RaSidebar-fixed': {
-            background: colors.white,
-            boxShadow: shadow,
+            background: colors.card,
+            boxShadow: CARD_SHADOW,
           },
         },
       },

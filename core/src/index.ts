@@ -2,6 +2,7 @@ export * from './days';
 export * from './language';
 export * from './limits';
 export * from './metrics';
+export * from './palette';
 export * from './problems';
 export * from './progress';
 export * from './tour';

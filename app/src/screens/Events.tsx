@@ -1,20 +1,17 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {monthOf, type Day} from '@village-walk/core';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
+import {CacheNotice} from '../components/CacheNotice';
 import {Card} from '../components/Card';
 import {EventDay} from '../components/EventDay';
-import {Loading} from '../components/Loading';
 import {MonthCalendar} from '../components/MonthCalendar';
-import {Notice} from '../components/Notice';
-import {PillButton} from '../components/PillButton';
 import {Row} from '../components/Row';
 import {Screen} from '../components/Screen';
-import {useTask} from '../hooks/useTask';
+import {useRefresh} from '../hooks/useRefresh';
 import {useFormat} from '../locales/format';
 import {eventsOn, useEvents} from '../stores/events';
-import {useLastSync} from '../stores/sync';
 import {useToday} from '../stores/today';
 import {loadEvents} from '../tasks/events';
 
@@ -26,28 +23,12 @@ function DayEvents({day}: {day: Day}) {
   const month = monthOf(day);
   const cached = cache[month];
   const events = eventsOn(cache, day);
-  const {run, error} = useTask(loadEvents);
-  useFocusEffect(
-    useCallback(() => {
-      run(month);
-      return useLastSync.subscribe(() => run(month));
-    }, [run, month]),
+  const {run, error} = useRefresh(
+    useCallback(() => loadEvents(month), [month]),
   );
-  const retry = (
-    <PillButton
-      kind="secondary"
-      label={t('common.retry')}
-      onPress={() => run(month)}
-    />
-  );
+
   if (!cached) {
-    return error ? (
-      <Notice tone="error" message={error}>
-        {retry}
-      </Notice>
-    ) : (
-      <Loading />
-    );
+    return <CacheNotice error={error} onRetry={run} />;
   }
   return (
     <>
@@ -72,13 +53,13 @@ function DayEvents({day}: {day: Day}) {
           )}
         </Text>
       )}
-      <Notice
-        tone="warning"
-        message={
-          error && t('events.cached', {time: format.moment(cached.fetchedAt)})
-        }>
-        {retry}
-      </Notice>
+      <CacheNotice
+        error={error}
+        cachedMessage={t('events.cached', {
+          time: format.moment(cached.fetchedAt),
+        })}
+        onRetry={run}
+      />
     </>
   );
 }

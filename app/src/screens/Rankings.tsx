@@ -1,4 +1,4 @@
-import type {RankingEntry} from '@village-walk/core';
+import {type RankingEntry, ranksTeams} from '@village-walk/core';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type FlatList, StyleSheet, View} from 'react-native';
@@ -12,7 +12,7 @@ import {ListChooser} from '../components/rankings/ListChooser';
 import {PinnedRow} from '../components/rankings/PinnedRow';
 import {RankingTable} from '../components/rankings/RankingTable';
 import {Unranked} from '../components/rankings/Unranked';
-import {ranksTeams, useRankingWording} from '../components/rankings/wording';
+import {useRankingWording} from '../components/rankings/wording';
 import {Screen} from '../components/Screen';
 import {useRanking} from '../hooks/useRanking';
 import {useRefresh} from '../hooks/useRefresh';

@@ -1,27 +1,7 @@
+import {CARD_SHADOW, colors} from '@village-walk/core';
 import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
 
-export const colors = {
-  ground: ['#FFFFFF', '#B1F0F7'],
-  card: '#FFFFFF',
-  row: '#EAF8FF',
-  line: '#C9DFE8',
-  outline: '#5F7A8A',
-  navy: '#133E87',
-  onNavy: '#FFFFFF',
-  orange: '#FF8C00',
-  darkOrange: '#B45309',
-  text: '#1A1A1A',
-  secondaryText: '#4A4A4A',
-  green: '#1B5E20',
-  paleGreen: '#E6F5E7',
-  amber: '#7A4300',
-  paleAmber: '#FFF3DC',
-  red: '#A31515',
-  paleRed: '#FDECEA',
-  tabBar: '#A1C6D0',
-  grid: ['#AAC6FF', '#76AAFF', '#428BFF', '#0043B8'],
-  medals: ['#FFD700', '#C0C0C0', '#CD7F32'],
-} as const;
+export {colors};
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 
@@ -40,7 +20,7 @@ export const sizes = {
 /** Headings start large, so they follow the font scale only this far. */
 export const HEADING_MAX_SCALE = 1.4;
 
-export const shadow = {boxShadow: '0 2px 8px rgba(19, 62, 135, 0.14)'} as const;
+export const shadow = {boxShadow: CARD_SHADOW} as const;
 
 // Each weight is its own family, the one name that iOS and Android both find.
 export const fontFamily = {

@@ -14,6 +14,9 @@ export const RANKING_SCOPES = [
 ] as const;
 export type RankingScope = (typeof RANKING_SCOPES)[number];
 
+export const ranksTeams = (scope: RankingScope) =>
+  scope === 'group' || scope === 'area';
+
 export const ANONYMOUS_WALKER: Localised = {
   ja: '匿名ウォーカー',
   en: 'Anonymous walker',

@@ -13,6 +13,9 @@ export const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 
+/** "Outside the municipality" in a list of areas, where null cannot be chosen. */
+export const OUTSIDE_AREA = 'outside';
+
 export const areaSchema = z.object({
   id: z.string(),
   name: z.string(),

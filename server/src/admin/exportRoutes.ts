@@ -5,7 +5,7 @@ import {
   periodStart,
   type RankingEntry,
   rankingExportSchema,
-  ranksWalkers,
+  ranksTeams,
 } from '@village-walk/core';
 import type {Db} from '../db/connect';
 import type {Routes} from '../http/feature';
@@ -81,7 +81,7 @@ export const exportRoutes: Routes = (api, context) => {
       return sendCsv(
         reply,
         `ranking_${scope}_${from}_${to}`,
-        ranksWalkers(scope) ? WALKER_COLUMNS : TEAM_COLUMNS,
+        ranksTeams(scope) ? TEAM_COLUMNS : WALKER_COLUMNS,
         rankingRows(rankRange(context, request.query, languageOf(request))),
       );
     },

@@ -4,6 +4,7 @@ import {
   type Localised,
   type RankingEntry,
   type RankingScope,
+  ranksTeams,
 } from '@village-walk/core';
 import type {Walker} from '../accounts/tables';
 import type {Db} from '../db/connect';
@@ -47,7 +48,7 @@ export function entrantsOf(
   scope: RankingScope,
   language: Language,
 ): Entrants {
-  if (scope === 'group' || scope === 'area') {
+  if (ranksTeams(scope)) {
     const roster = rankings[`${scope}s`];
     return {
       own: walker => teamNumber(roster, walker[`${scope}Id`]),

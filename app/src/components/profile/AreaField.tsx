@@ -1,3 +1,4 @@
+import {OUTSIDE_AREA} from '@village-walk/core';
 import type {FormikProps} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useFreshTown} from '../../hooks/useFreshTown';
@@ -6,7 +7,7 @@ import {Loading} from '../Loading';
 import {Notice} from '../Notice';
 import {PickerField} from '../PickerField';
 import {PillButton} from '../PillButton';
-import {OUTSIDE_AREA, type ProfileValues} from './values';
+import type {ProfileValues} from './values';
 
 export function AreaField<Values extends ProfileValues>({
   form,

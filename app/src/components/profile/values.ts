@@ -1,10 +1,8 @@
-import {problem, type Profile} from '@village-walk/core';
+import {OUTSIDE_AREA, problem, type Profile} from '@village-walk/core';
 import {z} from 'zod';
 
 /** A profile as a form holds it: all text, and empty until chosen. */
 export type ProfileValues = Record<keyof Profile, string>;
-
-export const OUTSIDE_AREA = '(outside)';
 
 export const areaChoiceSchema = z
   .string()

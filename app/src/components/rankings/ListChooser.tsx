@@ -1,10 +1,10 @@
-import {type Day, PERIODS, periodStart} from '@village-walk/core';
+import {type Day, PERIODS, periodStart, ranksTeams} from '@village-walk/core';
 import {useTranslation} from 'react-i18next';
 import type {RankingList} from '../../stores/rankings';
 import {useToday} from '../../stores/today';
 import {Pager} from '../Pager';
 import {Segments} from '../Segments';
-import {kindOf, ranksTeams, useRankingWording} from './wording';
+import {kindOf, useRankingWording} from './wording';
 
 const KINDS = ['individual', 'group', 'area'] as const;
 const CIRCLES = [

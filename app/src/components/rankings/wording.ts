@@ -3,12 +3,10 @@ import {
   type RankingEntry,
   type RankingScope,
   type RankingSnapshot,
+  ranksTeams,
 } from '@village-walk/core';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../locales/format';
-
-export const ranksTeams = (scope: RankingScope) =>
-  scope === 'group' || scope === 'area';
 
 export const kindOf = (scope: RankingScope) =>
   ranksTeams(scope) ? scope : 'individual';

@@ -1,6 +1,7 @@
 import {
   dailyGoalSchema,
   NICKNAME_LENGTH,
+  OUTSIDE_AREA,
   profileSchema,
 } from '@village-walk/core';
 import {useEffect, useState} from 'react';
@@ -11,7 +12,7 @@ import {PillButton} from '../../components/PillButton';
 import {AreaField} from '../../components/profile/AreaField';
 import {BirthYearField} from '../../components/profile/BirthYearField';
 import {SexField} from '../../components/profile/SexField';
-import {areaChoiceSchema, OUTSIDE_AREA} from '../../components/profile/values';
+import {areaChoiceSchema} from '../../components/profile/values';
 import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';

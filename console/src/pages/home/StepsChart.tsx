@@ -1,8 +1,7 @@
-import type {DailyStatistics} from '@village-walk/core';
+import {colors, type DailyStatistics} from '@village-walk/core';
 import {Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis} from 'recharts';
 import {texts} from '../../locales';
 import {formatDay, formatNumber, formatShortDay} from '../../locales/format';
-import {colors} from '../../theme';
 
 const axis = {
   axisLine: false,
@@ -36,7 +35,7 @@ export function StepsChart({days}: {days: DailyStatistics[]}) {
       <Bar
         dataKey="meanSteps"
         name={t.meanSteps}
-        fill={colors.bar}
+        fill={colors.grid[2]}
         radius={[6, 6, 0, 0]}
         isAnimationActive={false}
       />

@@ -1,8 +1,9 @@
 import {Avatar, Stack} from '@mui/material';
 import {
+  colors,
   PERIODS,
   type RankingEntry,
-  ranksWalkers,
+  ranksTeams,
   teamOfScope,
 } from '@village-walk/core';
 import {DataTable, Form} from 'react-admin';
@@ -14,7 +15,6 @@ import {Panel} from '../../components/Panel';
 import {ServerList} from '../../components/ServerList';
 import {texts} from '../../locales';
 import {formatNumber} from '../../locales/format';
-import {colors} from '../../theme';
 import {LastRefresh, RefreshNowButton} from './Refresh';
 import {ScopeInputs} from './ScopeInputs';
 
@@ -53,7 +53,7 @@ function ChosenRanking() {
         render={row => <Rank rank={row.rank} />}
       />
       <Column label={t.name} render={row => row.label} />
-      {!ranksWalkers(scope) && (
+      {ranksTeams(scope) && (
         <Column
           label={t.membersCounted}
           align="right"
@@ -61,7 +61,7 @@ function ChosenRanking() {
         />
       )}
       <Column
-        label={ranksWalkers(scope) ? t.steps : t.meanSteps}
+        label={ranksTeams(scope) ? t.meanSteps : t.steps}
         align="right"
         render={row => <b>{formatNumber(row.steps)}</b>}
       />

@@ -1,6 +1,6 @@
 import {Avatar} from '@mui/material';
+import {colors} from '@village-walk/core';
 import {texts} from '../../locales';
-import {colors} from '../../theme';
 
 export function Photo({url, width}: {url: string | null; width: number}) {
   const t = texts().tour;

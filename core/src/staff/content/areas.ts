@@ -15,9 +15,6 @@ export const areaInputSchema = z.object({
   }).optional(),
 });
 
-/** The `moveTo` that stands for "Outside the municipality". */
-export const OUTSIDE_AREA = 'outside';
-
 export const areaRemovalSchema = z.object({moveTo: idSchema.optional()});
 
 export const staffAreaSchema = areaSchema.extend({residentCount: z.int()});

@@ -7,6 +7,3 @@ const TEAMS: Partial<Record<RankingScope, 'group' | 'area'>> = {
 
 /** What `scopeId` names, for the scopes that take one. */
 export const teamOfScope = (scope: RankingScope) => TEAMS[scope];
-
-export const ranksWalkers = (scope: RankingScope): boolean =>
-  scope.startsWith('individual');
