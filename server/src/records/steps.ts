@@ -1,6 +1,7 @@
 import {capSteps, type DayUpload} from '@village-walk/core';
 import {sql} from 'kysely';
 import type {Context} from '../context';
+import {withSharedCommit} from '../db/sharedCommit';
 import type {StepRow} from './tables';
 
 const takenWithHigherCount = (column: keyof StepRow) => `
@@ -31,7 +32,7 @@ function highestOfEachDay(uploads: DayUpload[]): DayUpload[] {
 
 /** Gives each day's row as it now stands. */
 export async function storeSteps(
-  {db, clock}: Context,
+  context: Context,
   walkerId: number,
   uploads: DayUpload[],
 ): Promise<StepRow[]> {
@@ -41,12 +42,13 @@ export async function storeSteps(
   const values = highestOfEachDay(uploads).map(
     ({date, steps, startsAt, endsAt}) => sql`(
       ${walkerId}, ${date}, ${capSteps(steps)}, ${capSteps(steps)},
-      ${toInstant(startsAt)}, ${toInstant(endsAt)}, ${clock.now()})`,
+      ${toInstant(startsAt)}, ${toInstant(endsAt)}, ${context.clock.now()})`,
   );
-  const {rows} = await sql<StepRow>`
+  const upsert = sql<StepRow>`
     insert into records
       ("walkerId", date, steps, "uploadedSteps", "startsAt", "endsAt", "updatedAt")
     values ${sql.join(values)} ${KEEP_HIGHEST}
-    returning *`.execute(db);
+    returning *`;
+  const {rows} = await withSharedCommit(context, db => upsert.execute(db));
   return rows;
 }
