@@ -6,7 +6,7 @@ test('staff change their password, sign out and sign in with the new one', async
   desk,
   page,
 }) => {
-  await desk.press('Profile');
+  await desk.press('admin');
   await desk.open('Change password');
   await desk.submit({
     'Current password': ADMIN_PASSWORD,
@@ -14,7 +14,7 @@ test('staff change their password, sign out and sign in with the new one', async
   });
   await expect(page.getByText('Your password is changed')).toBeVisible();
 
-  await desk.press('Profile');
+  await desk.press('admin');
   await page.getByRole('menuitem', {name: 'Logout'}).click();
   await desk.signIn();
   await expect(page.getByText('username or password is wrong')).toBeVisible();

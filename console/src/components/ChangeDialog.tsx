@@ -8,6 +8,7 @@ import {
 } from '@mui/material';
 import {type Ref, useRef, useState} from 'react';
 import {useNotify, useRefresh, useTranslate} from 'react-admin';
+import {flushSync} from 'react-dom';
 import {useFormState} from 'react-hook-form';
 import {z} from 'zod';
 import {texts} from '../locales';
@@ -53,7 +54,8 @@ export function ChangeDialog<Values>({
 
   async function submitAndClose(values: Values) {
     await submit(values);
-    setOpen(false);
+    // An edited form blocks any redirect for as long as it is mounted.
+    flushSync(() => setOpen(false));
     notify(doneMessage, {type: 'success'});
     (onDone ?? refresh)();
   }

@@ -1,7 +1,14 @@
 import KeyIcon from '@mui/icons-material/Key';
 import {ListItemIcon, MenuItem, Typography} from '@mui/material';
 import type {ReactNode} from 'react';
-import {AppBar, Layout, Logout, UserMenu, useUserMenu} from 'react-admin';
+import {
+  AppBar,
+  Layout,
+  Logout,
+  useGetIdentity,
+  UserMenu,
+  useUserMenu,
+} from 'react-admin';
 import {Link} from 'react-router-dom';
 import {texts} from '../locales';
 import {ConsoleMenu} from './ConsoleMenu';
@@ -18,11 +25,12 @@ function PasswordMenuItem() {
 }
 
 function ConsoleAppBar() {
+  const {identity} = useGetIdentity();
   return (
     <AppBar
       alwaysOn
       userMenu={
-        <UserMenu>
+        <UserMenu label={identity?.fullName}>
           <PasswordMenuItem />
           <Logout />
         </UserMenu>
