@@ -7,9 +7,6 @@ import {
   today,
 } from './support';
 
-const choose = (phone: Phone, name: string) =>
-  phone.page.getByRole('radio', {name, exact: true}).click();
-
 const row = (phone: Phone, name: string | RegExp) =>
   phone.page.getByRole('group', {name, exact: true});
 
@@ -29,15 +26,6 @@ async function addWalkerWith(
   const walker = await addWalker(server, profile);
   await walker.call('PUT', `/records/${day}`, {steps});
   return walker;
-}
-
-async function shared(phone: Phone, button: string) {
-  const sheet = phone.page.waitForEvent('dialog').then(async dialog => {
-    await dialog.dismiss();
-    return dialog.message();
-  });
-  await phone.tap(button);
-  return sheet;
 }
 
 const test = base.extend({
@@ -77,7 +65,7 @@ async function hideName(phone: Phone) {
 test('acceptance 7: two members rank 1 and 2 in My group', async ({
   club: {hana, taro},
 }) => {
-  await choose(taro, 'My group');
+  await taro.choose('My group');
   await expectRows(taro, [
     'Rank 1, Hana, 8,000 steps',
     'Yours: Rank 2, Taro, 4,000 steps',
@@ -85,7 +73,7 @@ test('acceptance 7: two members rank 1 and 2 in My group', async ({
   await expect(taro.button(/2 of 2/)).toContainText('4,001 more to move up');
 
   await hana.openTab('Rankings');
-  await choose(hana, 'My group');
+  await hana.choose('My group');
   await expectRows(hana, [
     'Yours: Rank 1, Hana, 8,000 steps',
     'Rank 2, Taro, 4,000 steps',
@@ -107,7 +95,7 @@ test('acceptance 8: a hidden walker is anonymous to others', async ({
 test('a cheer is sent once a day and shows on Home, anonymous once its sender hides', async ({
   club: {hana, taro},
 }) => {
-  await choose(taro, 'My group');
+  await taro.choose('My group');
   await taro.tap('Cheer Hana');
   await expect(taro.button('You cheered Hana today')).toBeDisabled();
   await expect(taro.button('Cheer Taro')).toHaveCount(0);
@@ -125,11 +113,11 @@ test('a group of two is asked to invite, and is ranked by average with a third',
   server,
   recalculate,
 }) => {
-  await choose(taro, 'Group');
+  await taro.choose('Group');
   await expect(
     taro.text('A group appears here once it has 3 members.'),
   ).toBeVisible();
-  expect(await shared(taro, 'Invite someone')).toContain(membership.groupCode);
+  expect(await taro.share('Invite someone')).toContain(membership.groupCode);
 
   await addWalker(server, membership);
   await recalculate();
@@ -137,10 +125,10 @@ test('a group of two is asked to invite, and is ranked by average with a third',
   await expectRows(taro, ['Yours: Rank 1, Morning Club, 6,000 steps']);
   await expect(taro.button(/Your group/)).toContainText('2 members counted');
 
-  await choose(taro, 'Area');
-  await choose(taro, 'This month');
+  await taro.choose('Area');
+  await taro.choose('This month');
   await expectRows(taro, ['Yours: Rank 1, Riverside, 6,000 steps']);
-  expect(await shared(taro, 'Share my result')).toMatch(
+  expect(await taro.share('Share my result')).toMatch(
     /Riverside.*1 of 1, with 6,000 steps/,
   );
 });
@@ -155,7 +143,7 @@ test('offline, each list shows its own cache and its time', async ({
   await expect(taro.text(/This is the ranking as of .*\d:\d\d/)).toBeVisible();
   await expect(taro.text('Hana')).toBeVisible();
 
-  await choose(taro, 'This week');
+  await taro.choose('This week');
   await expect(taro.alerts).toContainText('Could not reach the server');
   await expectRows(taro, []);
   await taro.set({airplaneMode: false});
@@ -167,9 +155,9 @@ test('each empty list says why and leads on', async ({openPhone}) => {
   await phone.signUp();
   await phone.openTab('Rankings');
   await expect(phone.text('No steps counted yet')).toBeVisible();
-  await choose(phone, 'My area');
+  await phone.choose('My area');
   await expect(phone.button('Choose my area')).toBeVisible();
-  await choose(phone, 'My group');
+  await phone.choose('My group');
   await phone.tap('Enter a group code');
   await expect(phone.field('Group code')).toBeVisible();
 });

@@ -92,11 +92,7 @@ test('a group is named before joining, can be shared, and can be left', async ({
   await expect(phone.text('Members: 1')).toBeVisible();
   expect(await groupId()).toBe(group.id);
 
-  await phone.page.evaluate(
-    'navigator.share = async data => { window.shared = data.text; }; 0',
-  );
-  await phone.tap('Invite someone');
-  expect(await phone.page.evaluate('window.shared')).toContain(group.joinCode);
+  expect(await phone.share('Invite someone')).toContain(group.joinCode);
 
   await phone.tap('Leave group');
   await phone.tap('Leave');

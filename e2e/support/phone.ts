@@ -15,8 +15,7 @@ import {
 import type {RunningServer} from '../../server/src/testing/command';
 import {today} from './calendar';
 
-const PREVIEW_FOLDER =
-  process.env.PREVIEW_FOLDER ?? join(__dirname, '../../dist/preview');
+const PREVIEW_FOLDER = join(__dirname, '../../dist/preview');
 const DEVICE_KEY = deviceKey('1');
 const TOKEN_KEY = `${keyPrefix('1')}keychain`;
 
@@ -126,6 +125,13 @@ export class Phone {
     return this.set({steps: {[day]: steps}});
   }
 
+  /** Playwright's own clock breaks the subclass of Date that day maths uses. */
+  async setClock(instant: number) {
+    const script = `Date.now = () => ${instant}`;
+    await this.page.addInitScript(script);
+    await this.page.evaluate(script);
+  }
+
   get alerts() {
     return this.screen.getByRole('alert');
   }
@@ -136,6 +142,16 @@ export class Phone {
 
   tap(name: string | RegExp) {
     return this.button(name).click();
+  }
+
+  /** Taps a button, and gives the text that it hands to the share sheet. */
+  async share(name: string) {
+    const sheet = this.page.waitForEvent('dialog').then(async dialog => {
+      await dialog.dismiss();
+      return dialog.message();
+    });
+    await this.tap(name);
+    return sheet;
   }
 
   openTab(name: string) {

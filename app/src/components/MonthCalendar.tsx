@@ -105,5 +105,5 @@ export const dayStyles = StyleSheet.create({
     margin: 2,
     borderRadius: radius.sm,
   },
-  today: {borderWidth: 2, borderColor: colors.orange},
+  today: {outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.orange},
 });

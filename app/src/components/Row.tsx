@@ -18,13 +18,24 @@ function RowContent({
   detail,
   children,
 }: Content & {children: ReactNode}) {
-  const largeText = useLargeText();
-  return (
+  const name = <Text variant="labelLarge">{label}</Text>;
+  const note = detail !== undefined && (
+    <Text style={styles.detail}>{detail}</Text>
+  );
+  return useLargeText() ? (
+    <View style={styles.words}>
+      <View style={styles.beside}>
+        <View style={styles.words}>{name}</View>
+        {children}
+      </View>
+      {note}
+    </View>
+  ) : (
     <>
-      {!largeText && <Icon name={icon} />}
+      <Icon name={icon} />
       <View style={styles.words}>
-        <Text variant="labelLarge">{label}</Text>
-        {detail !== undefined && <Text style={styles.detail}>{detail}</Text>}
+        {name}
+        {note}
       </View>
       {children}
     </>
@@ -85,6 +96,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.row,
   },
   words: {flex: 1},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   detail: {color: colors.secondaryText},
   track: {
     width: sizes.touch + space.xs,

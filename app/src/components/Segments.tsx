@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touch,
     minHeight: sizes.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 6,
     borderRadius: sizes.touch / 2,
   },
   chosen: {backgroundColor: colors.navy},

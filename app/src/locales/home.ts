@@ -12,7 +12,7 @@ export const en = {
   cards: {
     calories: 'Calories burned',
     savings: 'Medical savings today (estimate)',
-    totalSavings: 'Medical savings\nin all (estimate)',
+    totalSavings: 'Total medical savings (estimate)',
     streak: 'Goal streak',
     days_one: '{{number}} day',
     days_other: '{{number}} days',
@@ -61,7 +61,7 @@ export const en = {
   calendar: {previous: 'Previous month', next: 'Next month'},
   working: 'How this figure came about',
   calories: {
-    title: 'Calories in depth',
+    title: 'Your calories',
     today: 'Burned by walking today',
     stride: 'Your stride',
     strideSum: 'Height {{height}} × {{factor}}',

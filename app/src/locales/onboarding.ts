@@ -87,8 +87,8 @@ export const ja: typeof en = {
     tagline: 'ようこそ。いっしょに歩きましょう。',
     official: 'ようこそ！\n{{town}}の公式ウォーキングアプリ',
     steps: '歩数・距離・カロリーがひと目で',
-    together: 'ご近所や職場の仲間といっしょに',
-    tour: '歩いた距離で、47都道府県の旅へ',
+    together: 'ご近所や職場の仲間と一緒に',
+    tour: '歩いて巡る、47都道府県の旅',
     start: 'はじめる',
   },
   signedOut: {

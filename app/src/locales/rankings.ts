@@ -118,7 +118,7 @@ export const ja: typeof en = {
     group: 'あなたのグループ',
     area: 'あなたの地区',
     place: '{{total}}人中 {{rank}}位',
-    teamPlace: '全{{total}}中 {{rank}}位',
+    teamPlace: '{{total}}チーム中 {{rank}}位',
     toPass: 'あと{{steps}}歩で順位アップ',
     first: 'トップです！',
     jump: '前後の順位を表示します',

@@ -1,4 +1,4 @@
-// react-native-web, plus the phone's text size setting, which it lacks.
+// react-native-web, plus the phone's text size setting and share sheet.
 import {
   StyleSheet,
   Text as WebText,
@@ -40,6 +40,11 @@ export function TextInput(props: TextInputProps) {
   return <WebTextInput {...props} style={useScaledStyle(props)} />;
 }
 TextInput.State = WebTextInput.State;
+
+export const Share = {
+  // eslint-disable-next-line no-alert
+  share: async ({message}: {message: string}) => alert(message),
+};
 
 export function useWindowDimensions() {
   return {...useWebDimensions(), fontScale: useTextScale()};

@@ -13,8 +13,8 @@ import {CheerButton} from './CheerButton';
 import {Podium, PODIUM_PLACES} from './Podium';
 import {RankRow} from './RankRow';
 
-/** Three seven-digit figures side by side, at normal text size. */
-const PODIUM_WIDTH = 320;
+/** Three names side by side, at normal text size. */
+const PODIUM_WIDTH = 360;
 
 interface Props
   extends Pick<

@@ -53,6 +53,7 @@ export function LapProgress({stops, since}: {stops: TourStop[]; since: Day}) {
           <View style={styles.track}>
             <ProgressBar
               aria-label={t('tour.next', {name: next.stop.prefectureName})}
+              aria-valuenow={Math.round(100 * next.share)}
               progress={next.share}
               color={colors.green}
               style={styles.track}
