@@ -1,3 +1,4 @@
+import {batched} from '../db/batched';
 import type {Routes} from '../http/feature';
 import {Refusal} from '../http/refusal';
 import {digest} from '../secrets/random';
@@ -15,17 +16,21 @@ export const signedOut = () =>
     en: 'This phone is signed out. The account was moved to another phone or deleted.',
   });
 
+const findByTokenHash = batched(async (db, hashes: readonly string[]) => {
+  const walkers = await db
+    .selectFrom('walkers')
+    .selectAll()
+    .where('tokenHash', 'in', hashes)
+    .execute();
+  const byHash = new Map(walkers.map(walker => [walker.tokenHash, walker]));
+  return hashes.map(hash => byHash.get(hash));
+});
+
 export const requireWalker: Routes = (api, {db}) => {
   api.decorateRequest('walker');
   api.addHook('onRequest', async request => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const walker =
-      token &&
-      (await db
-        .selectFrom('walkers')
-        .selectAll()
-        .where('tokenHash', '=', digest(token))
-        .executeTakeFirst());
+    const walker = token && (await findByTokenHash(db, digest(token)));
     if (!walker) {
       throw signedOut();
     }

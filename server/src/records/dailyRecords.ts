@@ -61,7 +61,7 @@ export async function readDailyRecords(
         .where('date', '>=', first)
         .where('date', '<=', last)
         .execute(),
-    listWeightsAround(db, walker.id, first, last),
+    listWeightsAround(db, {walkerId: walker.id, first, last}),
     listSavingsRates(db),
   ]);
   const basis = {

@@ -1,6 +1,7 @@
 import type {Day} from '@village-walk/core';
 import {sql} from 'kysely';
 import type {Clock} from '../clock';
+import {batched} from '../db/batched';
 import type {Db} from '../db/connect';
 import {requireBegunDay} from './acceptedDays';
 import type {WeightRow} from './tables';
@@ -34,19 +35,30 @@ export async function writeWeight(
     .execute();
 }
 
-/** The rows of these days, and the nearest entry on each side, oldest first. */
-export async function listWeightsAround(
-  db: Db,
-  walkerId: number,
-  first: Day,
-  last: Day,
-): Promise<WeightRow[]> {
-  const entries = sql`weights where "walkerId" = ${walkerId} and "weightKg" is not null`;
-  const {rows} = await sql<WeightRow>`
-    select * from weights
-    where "walkerId" = ${walkerId}
-      and date >= coalesce((select max(date) from ${entries} and date <= ${first}), ${first})
-      and date <= coalesce((select min(date) from ${entries} and date >= ${last}), ${last})
-    order by date`.execute(db);
-  return rows;
+interface WalkerDays {
+  walkerId: number;
+  first: Day;
+  last: Day;
 }
+
+/** The rows of these days, and the nearest entry on each side, oldest first. */
+export const listWeightsAround = batched(
+  async (db, asked: readonly WalkerDays[]) => {
+    const values = asked.map(
+      ({walkerId, first, last}, index) =>
+        sql`(${sql.lit(
+          index,
+        )}, cast(${walkerId} as integer), ${first}, ${last})`,
+    );
+    const entries = sql`weights where "walkerId" = walker and "weightKg" is not null`;
+    const {rows} = await sql<WeightRow & {item: number}>`
+      with asked (item, walker, since, through) as (values ${sql.join(values)})
+      select item, weights.* from asked join weights on "walkerId" = walker
+      where date >= coalesce((select max(date) from ${entries} and date <= since), since)
+        and date <= coalesce((select min(date) from ${entries} and date >= through), through)
+      order by date`.execute(db);
+    const lists = asked.map((): WeightRow[] => []);
+    rows.forEach(row => lists[row.item]!.push(row));
+    return lists;
+  },
+);
