@@ -10,9 +10,14 @@ const IN_BOTH_LANGUAGES = {ja: '文', en: 'Text'};
 /** Values by field name, where a field's type does not tell what is valid. */
 async function knownValues(db, {today, transferCode}, {url, routePath}) {
   const first = table => db.selectFrom(table).selectAll().executeTakeFirst();
-  const [area, event, group, photo, walker] = await Promise.all(
-    ['areas', 'events', 'groups', 'tourPhotos', 'walkers'].map(first),
+  const [area, event, group, photo] = await Promise.all(
+    ['areas', 'events', 'groups', 'tourPhotos'].map(first),
   );
+  const walker = await db
+    .selectFrom('walkers')
+    .selectAll()
+    .orderBy('id')
+    .executeTakeFirst();
   const yesterday = shiftDay(today, -1);
   const tomorrow = shiftDay(today, 1);
   const resource = routePath.split('/')[1];
