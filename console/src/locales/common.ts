@@ -36,7 +36,7 @@ export const en = {
 
 export const ja: typeof en = {
   common: {
-    consoleName: 'Village Walk 管理画面',
+    consoleName: 'まちウォーク 管理画面',
     save: '保存',
     saved: '保存しました。',
     cancel: 'キャンセル',
