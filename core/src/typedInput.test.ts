@@ -45,6 +45,7 @@ test.each([
   ['a\ud800', false],
   ['\u200b\u200b', false],
   ['\u3164\u3164', false],
+  ['a\u200b', false],
 ])('nickname %j accepted: %s', (nickname, accepted) => {
   expect(nicknameSchema.safeParse(nickname).success).toBe(accepted);
 });

@@ -1,4 +1,4 @@
-import {countGraphemes} from 'unicode-segmenter/grapheme';
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {z} from 'zod';
 import type {Localised} from './language';
 import {problem} from './problems';
@@ -73,8 +73,9 @@ export function typedName({min, max}: Range, wording: Localised) {
     .trim()
     .max(max * MAX_UNITS_PER_CHARACTER, {error, abort: true})
     .refine(name => {
-      const length = countGraphemes(name);
-      return length >= min && length <= max;
+      const characters = [...splitGraphemes(name)];
+      const visible = characters.filter(character => VISIBLE.test(character));
+      return visible.length >= min && characters.length <= max;
     }, error)
     .refine(
       name => VISIBLE.test(name) && !CONTROLS.test(name),

@@ -1,4 +1,8 @@
-import {MIN_RANKED_GROUP_MEMBERS, OVERVIEW_DAYS} from '@village-walk/core';
+import {
+  MIN_RANKED_GROUP_MEMBERS,
+  OVERVIEW_DAYS,
+  RANKING_REFRESH_MINUTES,
+} from '@village-walk/core';
 
 export const en = {
   home: {
@@ -18,7 +22,7 @@ export const en = {
   },
   rankings: {
     title: 'Rankings',
-    lead: 'The same lists that walkers see. They refresh by themselves every 15 minutes.',
+    lead: `The same lists that walkers see. They refresh by themselves every ${RANKING_REFRESH_MINUTES} minutes.`,
     scope: 'Ranking',
     scopes: {
       'individual-all': 'Walkers: overall',
@@ -77,7 +81,7 @@ export const ja: typeof en = {
   },
   rankings: {
     title: 'ランキング',
-    lead: '参加者がアプリで見るものと同じです。15分ごとに自動で集計されます。',
+    lead: `参加者がアプリで見るものと同じです。${RANKING_REFRESH_MINUTES}分ごとに自動で集計されます。`,
     scope: 'ランキングの種類',
     scopes: {
       'individual-all': '個人（全体）',

@@ -23,7 +23,6 @@ export const staffRankingSchema = listOf(
 ).extend(
   rankingSnapshotSchema.pick({periodStart: true, computedAt: true}).shape,
 );
-export type StaffRanking = z.infer<typeof staffRankingSchema>;
 
 export const refreshStatusSchema = z.object({
   /** Null until the first refresh ends. */

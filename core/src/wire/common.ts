@@ -5,7 +5,9 @@ const dayError = problem({
   ja: '日付は YYYY-MM-DD の形で、実在する日を指定してください。',
   en: 'Give a real date as YYYY-MM-DD.',
 });
-export const daySchema = z.iso.date(dayError).regex(/^(19|2\d)/, dayError);
+export const daySchema = z.iso
+  .date({error: dayError, abort: true})
+  .regex(/^(19|2\d)/, dayError);
 
 const monthError = problem({
   ja: '月は YYYY-MM の形で指定してください。',
@@ -23,7 +25,16 @@ export const toTimestamp = (instant: number): string =>
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 /** Random and secret: whoever repeats it soon after gets the same account. */
-export const requestIdSchema = z.string().regex(/^[\w-]{16,128}$/);
+export const requestIdSchema = z.string().regex(
+  /^[!-~]{8,128}$/,
+  problem({
+    ja: 'requestId は、ランダムな半角8〜128文字にしてください。',
+    en: 'Give a requestId of 8–128 random ASCII characters.',
+  }),
+);
 
 export const refusalSchema = z.object({code: z.string(), message: z.string()});
 export type RefusalBody = z.infer<typeof refusalSchema>;
+
+/** The code of a 401 for an account that was moved or deleted. */
+export const SIGNED_OUT = 'signed_out';

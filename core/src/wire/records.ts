@@ -47,13 +47,15 @@ export const dayParamsSchema = z.object({date: daySchema});
 
 /** Each day is checked apart, so that a bad one holds back no other. */
 export const batchUploadSchema = z.object({
-  records: z.array(z.looseObject({date: z.string().max(32)})).max(
-    MAX_BATCH_RECORDS,
-    problem({
-      ja: `一度に送れるのは${MAX_BATCH_RECORDS}日分までです。`,
-      en: `Send at most ${MAX_BATCH_RECORDS} days at a time.`,
-    }),
-  ),
+  records: z
+    .array(z.looseObject({date: z.string().max(32)}).catch({date: ''}))
+    .max(
+      MAX_BATCH_RECORDS,
+      problem({
+        ja: `一度に送れるのは${MAX_BATCH_RECORDS}日分までです。`,
+        en: `Send at most ${MAX_BATCH_RECORDS} days at a time.`,
+      }),
+    ),
 });
 
 // The limit leaves room to count on from any order.

@@ -25,6 +25,6 @@ export const transferRedeemSchema = z.object({
     en: `A transfer code has ${TRANSFER_CODE_LENGTH} letters and digits.`,
   }),
   pin: pinSchema,
-  requestId: requestIdSchema.optional(),
+  requestId: requestIdSchema.nullish(),
 });
 export type TransferRedeem = z.infer<typeof transferRedeemSchema>;

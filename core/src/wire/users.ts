@@ -62,7 +62,7 @@ export const signUpSchema = profileSchema.extend({
   /** The phone's date, on which the starting weight is entered. */
   today: daySchema.optional(),
   showInRanking: z.boolean().optional(),
-  requestId: requestIdSchema.optional(),
+  requestId: requestIdSchema.nullish(),
 });
 export type SignUp = z.infer<typeof signUpSchema>;
 

@@ -1,7 +1,9 @@
+import {SIGNED_OUT} from '@village-walk/core';
 import {batched} from '../db/batched';
 import type {Routes} from '../http/feature';
 import {Refusal} from '../http/refusal';
 import {digest} from '../secrets/random';
+import {isRevoked} from './revokedTokens';
 import type {Walker} from './tables';
 
 declare module 'fastify' {
@@ -11,9 +13,15 @@ declare module 'fastify' {
 }
 
 export const signedOut = () =>
-  new Refusal(401, 'signed_out', {
+  new Refusal(401, SIGNED_OUT, {
     ja: 'この端末は使えなくなりました。データが別の端末に引き継がれたか、削除されています。',
     en: 'This phone is signed out. The account was moved to another phone or deleted.',
+  });
+
+const unknownToken = () =>
+  new Refusal(401, 'unknown_token', {
+    ja: 'この端末のアカウントがサーバーに見つかりません。',
+    en: 'This server has no account for this phone’s token.',
   });
 
 const findByTokenHash = batched(async (db, hashes: readonly string[]) => {
@@ -30,9 +38,10 @@ export const requireWalker: Routes = (api, {db}) => {
   api.decorateRequest('walker');
   api.addHook('onRequest', async request => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const walker = token && (await findByTokenHash(db, digest(token)));
+    const tokenHash = digest(token ?? '');
+    const walker = await findByTokenHash(db, tokenHash);
     if (!walker) {
-      throw signedOut();
+      throw (await isRevoked(db, tokenHash)) ? signedOut() : unknownToken();
     }
     request.walker = walker;
   });

@@ -1,13 +1,16 @@
 import {searchKey, userChangesSchema, userSchema} from '@village-walk/core';
 import {requireArea} from '../areas/areas';
 import {flag} from '../db/columns';
+import {overwriteDeleted} from '../db/overwriteDeleted';
 import type {Routes} from '../http/feature';
 import {toUser} from './user';
 import {deleteWalker, updateWalker} from './walkers';
 
 const response = {200: userSchema};
 
-export const profileRoutes: Routes = (api, {db}) => {
+export const profileRoutes: Routes = (api, context) => {
+  const {db} = context;
+
   api.get(
     '/users/me',
     {schema: {summary: 'Read your account', response}},
@@ -39,10 +42,10 @@ export const profileRoutes: Routes = (api, {db}) => {
   api.delete(
     '/users/me',
     {schema: {summary: 'Erase your account and all its records', response}},
-    ({walker}) =>
-      db.transaction().execute(async trx => {
-        await deleteWalker(trx, walker.id);
-        return toUser(trx, walker);
-      }),
+    async ({walker}) => {
+      await db.transaction().execute(trx => deleteWalker(trx, walker.id));
+      await overwriteDeleted(context);
+      return toUser(db, walker);
+    },
   );
 };

@@ -56,11 +56,11 @@ function newToken({clock}: Context, request: string, keepMs: number): NewToken {
 /** Runs `grant`; for `keepMs`, a repeat of the body gets the same session. */
 export async function grantSessionOnce(
   context: Context,
-  {requestId = randomToken(), ...body}: {requestId?: string},
+  {requestId, ...body}: {requestId?: string | null},
   keepMs: number,
   grant: (token: NewToken) => Promise<Session>,
 ): Promise<Session> {
-  const request = JSON.stringify([requestId, body]);
+  const request = JSON.stringify([requestId ?? randomToken(), body]);
   const earlier = await findSession(context, request);
   try {
     return earlier ?? (await grant(newToken(context, request, keepMs)));

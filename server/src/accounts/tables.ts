@@ -40,6 +40,7 @@ export interface AccountTables {
     salt: string;
     expiresAt: Instant;
   };
+  revokedTokens: {mark: string};
   transferCodes: {
     walkerId: number;
     codeHash: string;

@@ -1,6 +1,7 @@
 import type {Updateable} from 'kysely';
 import type {Db} from '../db/connect';
 import {signedOut} from './guard';
+import {revokeToken} from './revokedTokens';
 import type {AccountTables, Walker} from './tables';
 
 /** Refuses if the account was moved or deleted after the request was let in. */
@@ -33,5 +34,12 @@ export async function deleteWalker(trx: Db, walkerId: number): Promise<void> {
     .set({reason: null})
     .where('walkerId', '=', walkerId)
     .execute();
-  await trx.deleteFrom('walkers').where('id', '=', walkerId).execute();
+  const deleted = await trx
+    .deleteFrom('walkers')
+    .where('id', '=', walkerId)
+    .returning('tokenHash')
+    .executeTakeFirst();
+  if (deleted) {
+    await revokeToken(trx, deleted.tokenHash);
+  }
 }

@@ -3,7 +3,7 @@ import type {Db} from '../db/connect';
 import {digest, randomCode} from '../secrets/random';
 import {matchesSlowHash, slowHash} from '../secrets/slowHash';
 
-export const FIRST_USERNAME = 'admin';
+const FIRST_USERNAME = 'admin';
 
 export const generatePassword = (): string => randomCode(16);
 

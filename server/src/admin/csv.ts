@@ -4,11 +4,17 @@ import {stringify} from 'csv-stringify';
 import type {FastifyReply} from 'fastify';
 import {languageOf} from '../http/language';
 
-const NUMBER_OR_DATE = /^(?=.*\d)[\d\s.,:/%()¥$eE年月日時分-]+$/;
+const NOT_READ_AS_TEXT = [
+  /^(?=.*\d)([RHS](?=\d+[./-]))?([\d\s.,:/%()¥$E年月日時分秒-]|令和|平成|昭和|[AP]M)+$/i,
+  /^(?=.*\d)[\d\s/-]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(r?uary|ch|il|e|y|ust|t?ember|ober)?[\d\s,/-]*$/i,
+  /^(true|false|#[A-Z/0]+[!?]?)$/i,
+];
 
 /** Keeps a spreadsheet from turning a name like 007 or 1-2 into 7 or a date. */
 export const asText = (name: string): string =>
-  NUMBER_OR_DATE.test(name.normalize('NFKC')) ? `'${name}` : name;
+  NOT_READ_AS_TEXT.some(pattern => pattern.test(name.normalize('NFKC')))
+    ? `'${name}`
+    : name;
 
 /** Streams a download. `columns` maps the rows' keys to their headings. */
 export function sendCsv(

@@ -12,6 +12,7 @@ import type {FastifyRequest} from 'fastify';
 import type {Walker} from '../accounts/tables';
 import {deleteWalker} from '../accounts/walkers';
 import {flag} from '../db/columns';
+import {overwriteDeleted} from '../db/overwriteDeleted';
 import type {Routes} from '../http/feature';
 import {withChangeLog} from './changeLog';
 import {describeWalker, listWalkers, walkerIdOf} from './walkers';
@@ -107,13 +108,20 @@ export const walkerRoutes: Routes = (api, context) => {
         response,
       },
     },
-    request =>
-      withChangeLog(context, request, async (trx, log) => {
-        const walkerId = await walkerIdOf(trx, request.params.id);
-        const walker = await describeWalker(trx, walkerId);
-        await deleteWalker(trx, walkerId);
-        await log({action: 'walker.delete', subject: ''});
-        return walker;
-      }),
+    async request => {
+      const deleted = await withChangeLog(
+        context,
+        request,
+        async (trx, log) => {
+          const walkerId = await walkerIdOf(trx, request.params.id);
+          const walker = await describeWalker(trx, walkerId);
+          await deleteWalker(trx, walkerId);
+          await log({action: 'walker.delete', subject: ''});
+          return walker;
+        },
+      );
+      await overwriteDeleted(context);
+      return deleted;
+    },
   );
 };

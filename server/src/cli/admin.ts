@@ -11,7 +11,7 @@ import {
 import type {Context} from '../context';
 import {invalidInput} from '../http/validation';
 import {type DataOptions, dataOption} from './options';
-import {withContext} from './withContext';
+import {withTown} from './withContext';
 
 export const adminCommand = new Command('admin').description(
   'manage staff accounts',
@@ -40,7 +40,7 @@ function accountCommand(
     .argument('<username>', 'the name to sign in with', parseUsername)
     .addOption(dataOption())
     .action((username: string, options: DataOptions) =>
-      withContext(options, async context => {
+      withTown(options, async context => {
         console.log(await change(context, username));
       }),
     );
@@ -87,7 +87,7 @@ adminCommand
   .description('list the accounts')
   .addOption(dataOption())
   .action((options: DataOptions) =>
-    withContext(options, async ({db}) => {
+    withTown(options, async ({db}) => {
       console.log((await listUsernames(db)).join('\n'));
     }),
   );

@@ -12,7 +12,7 @@ const site = sitePerTest({sqlite: true});
 const path = name => join(site.folder, name);
 
 async function backUpSampleTown() {
-  await site.run(['seed', '--walkers', '200', '--days', '7']);
+  await site.run(['seed', '--data', 'data', '--walkers', '200', '--days', '7']);
   await site.run(['backup', 'copy']);
 }
 

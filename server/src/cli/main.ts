@@ -46,6 +46,6 @@ program
   .addCommand(moveCommand);
 keepErrorsToOneLine(program);
 program.parseAsync().catch(error => {
-  console.error(`error: ${explain(error)}`);
+  console.error(`error: ${explain(error).replace(/\s*\n\s*/g, ' ')}`);
   process.exitCode = 1;
 });

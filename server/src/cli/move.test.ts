@@ -15,7 +15,10 @@ const site = sitePerTest();
 const ON_SQLITE = {DATABASE_URL: undefined};
 
 const seedSqlite = () =>
-  site.run(['seed', '--walkers', '500', '--days', '10'], ON_SQLITE);
+  site.run(
+    ['seed', '--data', 'data', '--walkers', '500', '--days', '10'],
+    ON_SQLITE,
+  );
 const postgresRows = () => withDb(site.location, everyRow);
 const sqliteRows = () =>
   withDb(

@@ -5,7 +5,7 @@ import {photosInFolder} from '../tour/photoFolder';
 import {countMissingPhotos, type PhotoSource, savePhoto} from '../tour/photos';
 import {resizePhoto} from '../tour/resizePhoto';
 import {dataOption, type DataOptions} from './options';
-import {withContext} from './withContext';
+import {withTown} from './withContext';
 
 /** Saves each photo as it comes, so a failure or an interruption loses no other. */
 async function addPhotos(db: Db, sources: PhotoSource[]) {
@@ -45,7 +45,7 @@ photosCommand
   .addOption(dataOption())
   .action(async (folder: string, options: DataOptions) => {
     const sources = await photosInFolder(folder);
-    await withContext(options, ({db}) => addPhotos(db, sources));
+    await withTown(options, ({db}) => addPhotos(db, sources));
   });
 
 photosCommand
@@ -54,7 +54,7 @@ photosCommand
   .option('--from <url>', 'the FIND/47 archive or a mirror of it', ARCHIVE_URL)
   .addOption(dataOption())
   .action((options: DataOptions & {from: string}) =>
-    withContext(options, async ({db}) =>
+    withTown(options, async ({db}) =>
       addPhotos(db, await photosToDownload(db, options.from)),
     ),
   );

@@ -1,5 +1,5 @@
 import type {LogLevel} from 'fastify';
-import {ensureFirstAccount, FIRST_USERNAME} from '../admin/accounts';
+import {ensureFirstAccount, listUsernames} from '../admin/accounts';
 import {createApi} from '../api';
 import {CONSOLE_FOLDER, PREVIEW_FOLDER} from '../buildOutput';
 import type {Context} from '../context';
@@ -40,6 +40,7 @@ async function announce(
   const missingPhotos = await countMissingPhotos(context.db);
   // Made only now, so that a start that fails cannot swallow the password.
   const password = await ensureFirstAccount(context);
+  const [username] = await listUsernames(context.db);
   const command = (words: string) =>
     context.dbLocation.engine === 'sqlite'
       ? `npx village-walk ${words} --data "${data}"`
@@ -51,9 +52,9 @@ async function announce(
     group && `  A group code to try: ${group.joinCode} (${group.name})`,
     `  Staff console: ${address}/admin/`,
     password
-      ? `  Sign in as ${FIRST_USERNAME}. Shown only this once, the password: ${password}`
+      ? `  Sign in as ${username}. Shown only this once, the password: ${password}`
       : `  Sign in with a staff account. For a new password: ${command(
-          `admin reset ${FIRST_USERNAME}`,
+          `admin reset ${username}`,
         )}`,
     missingPhotos > 0 &&
       `  Tour stops without a photo: ${missingPhotos}. To fetch them: ${command(

@@ -5,7 +5,12 @@ import {withContext} from './withContext';
 
 export const seedCommand = new Command('seed')
   .description('fill a database that has no real walkers with synthetic ones')
-  .addOption(dataOption())
+  // With no default, a forgotten --data cannot seed the real service's folder.
+  .addOption(
+    dataOption()
+      .default(undefined)
+      .makeOptionMandatory(!process.env.DATABASE_URL),
+  )
   .requiredOption('--walkers <n>', 'how many', wholeNumber(1, 10_000_000))
   .requiredOption(
     '--days <n>',

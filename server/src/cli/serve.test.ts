@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {mkdirSync, readdirSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {Agent, request} from 'node:http';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -28,6 +28,11 @@ describe('a start that fails says why in one line', () => {
     [['serve', '--data', ''], {}, /Give a folder/],
     [['serve', '--trust-proxy', 'nginx'], {}, /invalid IP address: nginx/],
     [['seed', '--walkers', '1e3', '--days', '1'], {}, /whole number/],
+    [
+      ['seed', '--walkers', '1', '--days', '1'],
+      {DATABASE_URL: undefined},
+      /required option '--data/,
+    ],
     [['serve'], {VILLAGE_WALK_TIME_ZONE: 'Tokyo'}, /not a time zone/],
     [['serve'], {DATABASE_URL: 'town.db'}, /DATABASE_URL must look like/],
   ])('%j %j', async (args, env, wording) => {
@@ -164,4 +169,24 @@ test('the log is JSON lines without tokens, passwords, PINs or weights', async (
   for (const secret of [...secrets, '904271', '187.3']) {
     expect(JSON.stringify(lines)).not.toContain(secret);
   }
+});
+
+test('a deleted account leaves the SQLite files at once', async () => {
+  const server = await site.start(['serve'], {DATABASE_URL: undefined});
+  const folder = join(site.folder, 'data');
+  const isOnDisk = () =>
+    readdirSync(folder).some(file =>
+      readFileSync(join(folder, file)).includes('Leaver'),
+    );
+  const {call} = await signUp(server, {nickname: 'Leaver'});
+  expect(isOnDisk()).toBe(true);
+  await call('DELETE', '/users/me');
+  expect(isOnDisk()).toBe(false);
+});
+
+test('a command says so when its folder held no town', async () => {
+  const list = () =>
+    site.run(['admin', 'list', '--data', 'typo'], {DATABASE_URL: undefined});
+  expect((await list()).stdout).toContain('There was no town in typo');
+  expect((await list()).stdout).not.toContain('no town');
 });

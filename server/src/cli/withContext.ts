@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {WORKER_FILE} from '../buildOutput';
 import {createClock} from '../clock';
 import type {Context} from '../context';
@@ -48,4 +49,16 @@ export function withContext<Result>(
 ): Promise<Result> {
   const postgres = postgresFromEnvironment();
   return postgres ? withContextAt(postgres, work) : withContextIn(data, work);
+}
+
+/** For commands where a mistyped folder would otherwise look like success. */
+export async function withTown(options: DataOptions, work: Work<void>) {
+  const isNew =
+    !postgresFromEnvironment() && !existsSync(databaseFile(options.data));
+  await withContext(options, work);
+  if (isNew) {
+    console.log(
+      `There was no town in ${options.data}, so this made one. Name another folder with --data.`,
+    );
+  }
 }

@@ -115,3 +115,10 @@ test('staff find drafts too, by title or place, latest first', async () => {
   expect(await find('公園')).toEqual({data: [late, early], total: 2});
   expect(await find('ﾗｼﾞｵ')).toEqual({data: [late], total: 1});
 });
+
+test.each(['2027-02-10T09:30', '2027-02-10T09:30+09:00', '2027-02-10T00:30Z'])(
+  'a start may be written as %s',
+  async startsAt => {
+    expect((await add({startsAt})).startsAt).toBe(WALK.startsAt);
+  },
+);

@@ -40,7 +40,15 @@ async function expectNothingLost(server, phone) {
 test(
   `no acknowledged upload is lost in ${KILLS} kills`,
   async () => {
-    await site.run(['seed', '--walkers', `${SAMPLE_WALKERS}`, '--days', '7']);
+    await site.run([
+      'seed',
+      '--data',
+      'data',
+      '--walkers',
+      `${SAMPLE_WALKERS}`,
+      '--days',
+      '7',
+    ]);
     let server = await site.start();
     const {cookie} = await server.signIn();
     const refresh = () =>

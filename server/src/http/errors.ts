@@ -43,5 +43,8 @@ export function answerError(
   if (refusal.status >= 500) {
     request.log.error({err: error}, 'request failed');
   }
-  return reply.code(refusal.status).send(refusal.body(languageOf(request)));
+  return reply
+    .code(refusal.status)
+    .headers(refusal.headers)
+    .send(refusal.body(languageOf(request)));
 }

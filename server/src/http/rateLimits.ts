@@ -12,14 +12,18 @@ const limit =
       ...options,
       timeWindow: millisecondsInMinute,
     });
-    api.addHook('onRequest', async (request, reply) => {
+    api.addHook('onRequest', async request => {
       const usage = await count(request);
       if (!usage.isAllowed && usage.isExceeded) {
-        reply.header('retry-after', usage.ttlInSeconds);
-        throw new Refusal(429, 'too_many_requests', {
-          ja: 'アクセスが集中しています。1分ほど待ってからお試しください。',
-          en: 'Too many requests. Please try again in a minute.',
-        });
+        throw new Refusal(
+          429,
+          'too_many_requests',
+          {
+            ja: 'アクセスが集中しています。1分ほど待ってからお試しください。',
+            en: 'Too many requests. Please try again in a minute.',
+          },
+          {'retry-after': usage.ttlInSeconds},
+        );
       }
     });
   };

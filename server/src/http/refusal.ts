@@ -6,6 +6,7 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     readonly wording: Localised,
+    readonly headers: {'retry-after'?: number} = {},
   ) {
     super(wording.en);
   }

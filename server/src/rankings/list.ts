@@ -3,6 +3,7 @@ import {
   type Language,
   type RankingChoice,
   type RankingEntry,
+  teamOfScope,
   toTimestamp,
 } from '@village-walk/core';
 import type {Walker} from '../accounts/tables';
@@ -19,14 +20,8 @@ type ListKey = Span & Pick<RankingChoice, 'scope' | 'scopeId'>;
 const RANGE_PAGE_ROWS = 500;
 
 function listNumber(rankings: Rankings, {scope, scopeId}: ListKey) {
-  switch (scope) {
-    case 'individual-group':
-      return teamNumber(rankings.groups, scopeId);
-    case 'individual-area':
-      return teamNumber(rankings.areas, scopeId);
-    default:
-      return 0;
-  }
+  const team = teamOfScope(scope);
+  return team ? teamNumber(rankings[`${team}s`], scopeId) : 0;
 }
 
 function openList(

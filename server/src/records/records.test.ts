@@ -132,6 +132,7 @@ describe('a batch', () => {
       {date: day(-2), steps: -1},
       {date: day(-1), steps: 400},
       {date: TODAY, steps: 600},
+      {date: null, steps: 1},
     ]);
     expect(body.records).toMatchObject([
       {date: day(-1), steps: 400},
@@ -141,6 +142,7 @@ describe('a batch', () => {
       {date: day(5), code: 'future_date'},
       {date: '2027-02-30', code: 'invalid_input'},
       {date: day(-2), code: 'invalid_input'},
+      {date: '', code: 'invalid_input'},
     ]);
   });
 

@@ -40,6 +40,12 @@ describe('seed', () => {
 });
 
 describe('the demo town', () => {
+  test('leaves alone a seeded town that real walkers have joined', async () => {
+    await seedWalkers(town.context, {walkers: 5, days: 1});
+    await town.addWalker();
+    await expect(ensureDemoTown(town.context)).rejects.toThrow('real town');
+  });
+
   test('is labelled, and has a group to join and a day to review', async () => {
     const {groups} = await ensureDemoTown(town.context);
     const config = await town.call('GET', '/config');

@@ -20,10 +20,15 @@ export const addressOf = ({ip}: FastifyRequest): string => normalizeIP(ip);
 
 function tooManyAttempts(waitMs: number) {
   const minutes = Math.ceil(waitMs / millisecondsInMinute);
-  return new Refusal(429, 'too_many_attempts', {
-    ja: `試行回数が多すぎます。${minutes}分後にもう一度お試しください。`,
-    en: `Too many attempts. Please try again in ${minutes} min.`,
-  });
+  return new Refusal(
+    429,
+    'too_many_attempts',
+    {
+      ja: `試行回数が多すぎます。${minutes}分後にもう一度お試しください。`,
+      en: `Too many attempts. Please try again in ${minutes} min.`,
+    },
+    {'retry-after': Math.ceil(waitMs / 1000)},
+  );
 }
 
 /** Counts one attempt, and refuses it if it is over the allowance. */

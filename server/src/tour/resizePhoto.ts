@@ -15,6 +15,8 @@ export async function resizePhoto(file: Buffer): Promise<Buffer> {
   try {
     return await sharp(file, {
       autoOrient: true,
+      // Cameras pad their files, which is only a warning.
+      failOn: 'error',
       limitInputPixels: MAX_MEGAPIXELS * 1e6,
     })
       .resize(LONGEST_SIDE, LONGEST_SIDE, {

@@ -3,6 +3,7 @@ import {
   sessionSchema,
   transferRedeemSchema,
 } from '@village-walk/core';
+import {revokeToken} from '../accounts/revokedTokens';
 import {grantSessionOnce, type NewToken} from '../accounts/sessionRequests';
 import {lockWalker} from '../accounts/walkers';
 import type {Context} from '../context';
@@ -76,6 +77,12 @@ async function countWrongPin(trx: Db, code: Code) {
 
 async function moveAccount(trx: Db, code: Code, token: NewToken) {
   await updateCode(trx, code, {used: 1});
+  const {tokenHash} = await trx
+    .selectFrom('walkers')
+    .select('tokenHash')
+    .where('id', '=', code.walkerId)
+    .executeTakeFirstOrThrow();
+  await revokeToken(trx, tokenHash);
   const walker = await trx
     .updateTable('walkers')
     .set({tokenHash: token.hash})

@@ -9,9 +9,19 @@ const timeError = problem({
 });
 
 /** Without an offset, it is read on the municipality's clock. */
-const eventTimeSchema = z.iso
-  .datetime({offset: true, local: true, error: timeError})
-  .regex(/^2[01]/, timeError);
+const eventTimeSchema = z
+  .union(
+    [
+      z.iso.datetime({offset: true, local: true, abort: true}),
+      z.iso.datetime({
+        offset: true,
+        precision: z.TimePrecision.Minute,
+        abort: true,
+      }),
+    ],
+    timeError,
+  )
+  .refine(time => /^2[01]/.test(time), timeError);
 
 export const eventInputSchema = z.object({
   title: requiredLine(100, {ja: 'イベント名', en: 'the title'}),

@@ -71,6 +71,10 @@ export const accounts: Migration = async ({schema}, engine) => {
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await schema
+    .createTable('revokedTokens')
+    .addColumn('mark', 'text', primary)
+    .execute();
+  await schema
     .createTable('transferCodes')
     .addColumn('walkerId', 'integer', column => ofWalker(column).primaryKey())
     .addColumn('codeHash', 'text', unique)
