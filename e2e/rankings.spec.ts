@@ -155,6 +155,9 @@ test('each empty list says why and leads on', async ({openPhone}) => {
   await phone.signUp();
   await phone.openTab('Rankings');
   await expect(phone.text('No steps counted yet')).toBeVisible();
+  await phone.setSteps(300);
+  await phone.tap('Send my steps');
+  await expect(phone.text('Your steps are sent')).toBeVisible();
   await phone.choose('My area');
   await expect(phone.button('Choose my area')).toBeVisible();
   await phone.choose('My group');

@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
-import {HEADING_MAX_SCALE} from '../theme';
+import {colors, HEADING_MAX_SCALE} from '../theme';
 import {IconButton} from './IconButton';
 
 interface Props {
   title: string;
+  subtitle?: string;
   previousLabel: string;
   nextLabel: string;
   isFirst?: boolean;
@@ -15,6 +16,7 @@ interface Props {
 /** A period's name between arrows to the one before and the one after. */
 export function Pager({
   title,
+  subtitle,
   previousLabel,
   nextLabel,
   isFirst,
@@ -29,13 +31,22 @@ export function Pager({
         disabled={isFirst}
         onPress={() => onTurn(-1)}
       />
-      <Text
-        variant="titleMedium"
-        role="heading"
-        maxFontSizeMultiplier={HEADING_MAX_SCALE}
-        style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.words}>
+        <Text
+          variant="titleMedium"
+          role="heading"
+          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          style={styles.title}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text
+            maxFontSizeMultiplier={HEADING_MAX_SCALE}
+            style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <IconButton
         icon="chevron-right"
         label={nextLabel}
@@ -48,5 +59,7 @@ export function Pager({
 
 const styles = StyleSheet.create({
   pager: {flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1, textAlign: 'center'},
+  words: {flex: 1},
+  title: {textAlign: 'center'},
+  subtitle: {textAlign: 'center', color: colors.secondaryText},
 });

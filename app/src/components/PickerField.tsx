@@ -1,7 +1,15 @@
 import {Picker} from '@react-native-picker/picker';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {colors, fontFamily, radius, sizes, space, theme} from '../theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  colors,
+  fontFamily,
+  HEADING_MAX_SCALE,
+  radius,
+  sizes,
+  space,
+  theme,
+} from '../theme';
 import {FieldFrame, shownError, type FieldProps} from './FieldFrame';
 
 interface Props<Values> extends FieldProps<Values> {
@@ -17,6 +25,10 @@ export function PickerField<Values>({
   ...field
 }: Props<Values>) {
   const {t} = useTranslation();
+  // The iOS wheel does not follow the system's text size by itself.
+  const wheelFontSize =
+    styles.item.fontSize *
+    Math.min(useWindowDimensions().fontScale, HEADING_MAX_SCALE);
   const {form, name, label} = field;
   const {value, initialValue} = form.getFieldMeta<string>(name);
   const items = [...options];
@@ -34,7 +46,7 @@ export function PickerField<Values>({
           selectedValue={isListed ? value : ''}
           onValueChange={chosen => form.setFieldValue(name, chosen)}
           dropdownIconColor={colors.navy}
-          itemStyle={styles.item}
+          itemStyle={[styles.item, {fontSize: wheelFontSize}]}
           style={[styles.item, styles.picker]}>
           {items.map(item => (
             <Picker.Item key={item.value} {...item} />

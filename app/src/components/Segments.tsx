@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
-import {colors, sizes, space} from '../theme';
+import {colors, sizes} from '../theme';
 import {Touchable} from './Touchable';
 
 interface Props<Value> {

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 import {radius, theme} from '../theme';
@@ -24,6 +25,7 @@ export function TextField<Values>({
   hint,
   ...input
 }: FieldProps<Values> & InputProps) {
+  const {t} = useTranslation();
   const field = {form, name, label, hint};
   return (
     <FieldFrame {...field}>
@@ -37,6 +39,7 @@ export function TextField<Values>({
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
         maxFontSizeMultiplier={2}
         outlineStyle={styles.outline}
         style={styles.input}

@@ -1,5 +1,6 @@
 export const en = {
   appName: 'Village Walk',
+  done: 'Done',
   languageName: 'English',
   back: 'Back',
   cancel: 'Cancel',
@@ -30,6 +31,7 @@ export const en = {
 
 export const ja: typeof en = {
   appName: 'まちウォーク',
+  done: '完了',
   languageName: '日本語',
   back: '戻る',
   cancel: 'キャンセル',

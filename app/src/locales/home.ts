@@ -22,6 +22,7 @@ export const en = {
     running: 'Syncing…',
     allSent: 'Everything is sent',
     notSynced: 'Could not sync',
+    notYet: 'Not synced yet',
     waiting_one: '{{count}} day is waiting to be sent',
     waiting_other: '{{count}} days are waiting to be sent',
     refused_one: 'The server refused {{count}} day',
@@ -97,7 +98,7 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  greeting: 'こんにちは、{{name}}さん',
+  greeting: 'こんにちは、\n{{name}}さん',
   stepsOn: '{{day}}の歩数',
   refresh: '更新',
   settings: '設定',
@@ -120,6 +121,7 @@ export const ja: typeof en = {
     running: '同期しています…',
     allSent: 'すべて送信済みです',
     notSynced: '同期できませんでした',
+    notYet: 'まだ同期できていません',
     waiting_one: '{{count}}日分が送信待ちです',
     waiting_other: '{{count}}日分が送信待ちです',
     refused_one: '{{count}}日分が受け付けられませんでした',

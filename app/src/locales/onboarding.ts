@@ -10,6 +10,8 @@ export const en = {
   signedOut: {
     revoked:
       'This phone was signed out, because the account was moved to another phone or removed. To bring it back here, issue a transfer code on the phone that has it now.',
+    unknown:
+      'The server does not know this phone’s account. Your records are still on this phone. Try again later, or ask the municipal office before you sign up anew.',
     deleted: 'Your account and records have been deleted.',
   },
   locked: {
@@ -78,14 +80,14 @@ export const en = {
       'On your old phone, open Settings, then Data transfer, and issue a code. Enter it here with the PIN that you chose.',
     submit: 'Restore',
     after:
-      'The old phone is then signed out. When this phone asks about health data, please allow Steps.',
+      'The old phone is then signed out. For today, the higher of the two phones’ counts is kept. When this phone asks about health data, please allow Steps.',
   },
 };
 
 export const ja: typeof en = {
   welcome: {
     tagline: 'ようこそ。いっしょに歩きましょう。',
-    official: 'ようこそ！\n{{town}}の公式ウォーキングアプリ',
+    official: '{{town}}の\n公式ウォーキングアプリへようこそ',
     steps: '歩数・距離・カロリーがひと目で',
     together: 'ご近所や職場の仲間と一緒に',
     tour: '歩いて巡る、47都道府県の旅',
@@ -94,6 +96,8 @@ export const ja: typeof en = {
   signedOut: {
     revoked:
       'アカウントが別の端末に引き継がれたか、削除されたため、この端末では使えなくなりました。この端末に戻すには、いまお使いの端末で引き継ぎコードを発行してください。',
+    unknown:
+      'この端末のアカウントがサーバーに見つかりません。記録はこの端末に残っています。登録し直す前に、時間をおいて試すか、自治体の窓口にお問い合わせください。',
     deleted: 'アカウントと記録を削除しました。',
   },
   locked: {
@@ -163,6 +167,6 @@ export const ja: typeof en = {
       '前の端末で「設定」の「データの引き継ぎ」を開き、コードを発行してください。そのコードと、ご自分で決めた暗証番号を入力します。',
     submit: '復元する',
     after:
-      '復元すると、前の端末では使えなくなります。健康データの確認画面が出たら、「歩数」を許可してください。',
+      '復元すると、前の端末では使えなくなります。今日の歩数は、2台のうち多いほうになります。健康データの確認画面が出たら、「歩数」を許可してください。',
   },
 };

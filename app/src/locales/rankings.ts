@@ -1,3 +1,5 @@
+import {RANKING_REFRESH_MINUTES} from '@village-walk/core';
+
 export const en = {
   kind: 'Ranking of',
   kinds: {individual: 'Individual', group: 'Group', area: 'Area'},
@@ -16,9 +18,8 @@ export const en = {
   },
   current: 'Back to the present ranking',
   refresh: 'Update the ranking',
-  calculated: 'Calculated {{time}}',
-  interval:
-    'Rankings are recalculated every 15 minutes, so Home may show more steps.',
+  calculated: 'As of {{time}}',
+  interval: `Rankings are recalculated every ${RANKING_REFRESH_MINUTES} minutes, so Home may show more steps.`,
   averaged: 'Average steps of the members who walked',
   cached: 'Could not update. This is the ranking as of {{time}}.',
   row: 'Rank {{rank}}, {{name}}, {{steps}}',
@@ -30,8 +31,11 @@ export const en = {
     individual: 'You',
     group: 'Your group',
     area: 'Your area',
-    place: '{{rank}} of {{total}}',
-    teamPlace: '{{rank}} of {{total}}',
+    place: {
+      individual: '{{rank}} of {{total}}',
+      group: '{{rank}} of {{total}}',
+      area: '{{rank}} of {{total}}',
+    },
     toPass: '{{steps}} more to move up',
     first: 'First place!',
     jump: 'Shows the rows around it',
@@ -60,9 +64,14 @@ export const en = {
         'Staff have taken you out of the rankings. Their contact is in Settings.',
       action: 'Open Settings',
     },
+    awaited: {
+      title: 'Your steps are sent',
+      message: `You appear here at the next calculation, within ${RANKING_REFRESH_MINUTES} minutes.`,
+      action: 'Check again',
+    },
     noSteps: {
       title: 'No steps counted yet',
-      message: 'Take a walk and sync. Your steps count here within 15 minutes.',
+      message: `Take a walk and sync. Your steps count here within ${RANKING_REFRESH_MINUTES} minutes.`,
       action: 'Send my steps',
     },
     noPastSteps: {
@@ -74,6 +83,7 @@ export const en = {
   },
   share: {
     button: 'Share my result',
+    average: '{{steps}} each on average',
     result: '{{app}} ranking ({{list}}, {{dates}}): {{place}}, with {{steps}}!',
     invitation:
       'Walk with us in “{{name}}”! Open the {{app}} app and enter the group code {{joinCode}}.',
@@ -105,7 +115,7 @@ export const ja: typeof en = {
   current: 'いまのランキングに戻る',
   refresh: 'ランキングを更新',
   calculated: '{{time}} 集計',
-  interval: '集計は15分ごとです。ホームの歩数より少ないことがあります。',
+  interval: `集計は${RANKING_REFRESH_MINUTES}分ごとです。ホームの歩数より少ないことがあります。`,
   averaged: '歩いたメンバー1人あたりの平均歩数',
   cached: '更新できませんでした。{{time}} 時点のランキングを表示しています。',
   row: '{{rank}}位、{{name}}、{{steps}}',
@@ -117,8 +127,11 @@ export const ja: typeof en = {
     individual: 'あなた',
     group: 'あなたのグループ',
     area: 'あなたの地区',
-    place: '{{total}}人中 {{rank}}位',
-    teamPlace: '{{total}}チーム中 {{rank}}位',
+    place: {
+      individual: '{{total}}人中 {{rank}}位',
+      group: '{{total}}組中 {{rank}}位',
+      area: '{{total}}地区中 {{rank}}位',
+    },
     toPass: 'あと{{steps}}歩で順位アップ',
     first: 'トップです！',
     jump: '前後の順位を表示します',
@@ -138,7 +151,7 @@ export const ja: typeof en = {
     outside: {
       title: '地区の順位はありません',
       message:
-        '地域外の方は、全体とグループのランキングに参加できます。地域内にお住まいの方は、地区を選んでください。',
+        '市区町村外の方は、全体とグループのランキングに参加できます。市区町村内にお住まいの方は、地区を選んでください。',
       action: '地区を選ぶ',
     },
     excluded: {
@@ -147,9 +160,14 @@ export const ja: typeof en = {
         '担当者がランキングの対象から外しました。お問い合わせ先は設定画面にあります。',
       action: '設定を開く',
     },
+    awaited: {
+      title: '歩数は送信済みです',
+      message: `次の集計（${RANKING_REFRESH_MINUTES}分以内）で、ここに表示されます。`,
+      action: 'もう一度確認する',
+    },
     noSteps: {
       title: 'まだ歩数が集計されていません',
-      message: '歩いて同期すると、15分以内にここに反映されます。',
+      message: `歩いて同期すると、${RANKING_REFRESH_MINUTES}分以内にここに反映されます。`,
       action: '歩数を送る',
     },
     noPastSteps: {
@@ -160,6 +178,7 @@ export const ja: typeof en = {
   },
   share: {
     button: '結果を共有',
+    average: '1人あたり平均{{steps}}',
     result:
       '{{app}}のランキング（{{list}}・{{dates}}）は、{{steps}}で{{place}}でした！',
     invitation:
@@ -167,7 +186,7 @@ export const ja: typeof en = {
   },
   cheer: {
     send: '応援',
-    sent: '応援済',
+    sent: '応援済み',
     sendTo: '{{name}}さんを応援する',
     sentTo: '今日は{{name}}さんを応援しました',
     received: '応援が届きました！',

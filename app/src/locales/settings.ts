@@ -1,3 +1,5 @@
+import {ANONYMOUS_WALKER} from '@village-walk/core';
+
 export const en = {
   title: 'Settings',
   yourData: 'Your data',
@@ -10,7 +12,7 @@ export const en = {
   },
   visibility: {
     label: 'Show my name in rankings',
-    detail: 'When off, you appear as “Anonymous walker”.',
+    detail: `When off, you appear as “${ANONYMOUS_WALKER.en}”.`,
   },
   events: {label: 'Event notices', detail: 'Show the next event on Home.'},
   language: {title: 'Language', device: 'Same as this phone'},
@@ -47,13 +49,17 @@ export const en = {
     pinHint:
       'Choose any {{digits}} digits. You will enter them on the new phone.',
     issue: 'Issue transfer code',
+    unreadDays:
+      'Some recent steps could not be read from this phone, and would be left behind. Please come back in a few minutes.',
+    issueAnyway: 'Issue the code anyway',
     terms:
       'A code works once, within {{hours}} hours. A new code cancels any earlier one.',
     validUntil: 'Valid until {{moment}}.',
     steps: [
       'Write down the code and PIN. They are not shown again.',
       'Install this app on the new phone and tap “Restore from transfer code”.',
-      'Enter the code and PIN. This phone is then signed out.',
+      'If you have walked since, tap “Sync now” on this phone first.',
+      'Enter the code and PIN on the new phone. This one is then signed out.',
     ],
     keepSecret:
       'Anyone with both can take over your account. Do not tell them to anyone.',
@@ -107,7 +113,7 @@ export const ja: typeof en = {
   },
   visibility: {
     label: 'ランキングに名前を表示',
-    detail: 'オフにすると「匿名ウォーカー」と表示されます。',
+    detail: `オフにすると「${ANONYMOUS_WALKER.ja}」と表示されます。`,
   },
   events: {
     label: 'イベントのお知らせ',
@@ -147,13 +153,17 @@ export const ja: typeof en = {
     pinHint:
       'お好きな数字{{digits}}桁を決めてください。新しい端末で入力します。',
     issue: '引き継ぎコードを発行',
+    unreadDays:
+      '最近の歩数の一部をこの端末から読み取れず、このままでは引き継がれません。しばらくしてから、もう一度お試しください。',
+    issueAnyway: 'このままコードを発行する',
     terms:
       'コードは{{hours}}時間以内に1回だけ使えます。新しく発行すると、前のコードは使えなくなります。',
     validUntil: '{{moment}} まで有効です。',
     steps: [
       'コードと暗証番号をメモしてください。この画面を閉じると、もう表示できません。',
       '新しい端末にこのアプリを入れ、「引き継ぎコードで復元」を押します。',
-      'コードと暗証番号を入力します。復元すると、この端末では使えなくなります。',
+      '発行後に歩いたときは、先にこの端末で「今すぐ同期」を押します。',
+      '新しい端末でコードと暗証番号を入力します。復元すると、この端末では使えなくなります。',
     ],
     keepSecret:
       'この2つがあれば、誰でもアカウントを引き継げます。ほかの人には教えないでください。',

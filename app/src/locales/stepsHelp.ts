@@ -1,3 +1,5 @@
+import * as common from './common';
+
 export const en = {
   title: 'Steps not counting?',
   remedy: 'How to fix it',
@@ -30,7 +32,7 @@ export const en = {
     message: 'The app needs your permission before it can show steps.',
     steps: [
       'Tap the button below and allow Steps.',
-      'If Health Connect opens instead, tap App permissions, then Village Walk, and turn on Steps.',
+      `If Health Connect opens instead, tap App permissions, then ${common.en.appName}, and turn on Steps.`,
     ],
     button: 'Allow reading steps',
   },
@@ -49,7 +51,7 @@ export const en = {
     message:
       'Either reading steps is not allowed, or the iPhone is not recording them. It does not tell apps which.',
     steps: [
-      'In the Health app, tap your picture at the top right, then Apps, then Village Walk, and turn on Steps.',
+      `In the Health app, tap your picture at the top right, then Apps, then ${common.en.appName}, and turn on Steps.`,
       'In the iPhone’s Settings, open Privacy & Security, then Motion & Fitness, and turn on Fitness Tracking.',
     ],
     button: 'Open the Health app',
@@ -96,7 +98,7 @@ export const ja: typeof en = {
     message: '歩数を表示するには、許可が必要です。',
     steps: [
       '下のボタンを押して、「歩数」を許可します。',
-      'ヘルスコネクトが開いたときは、「アプリの権限」から「まちウォーク」を選び、「歩数」をオンにします。',
+      `ヘルスコネクトが開いたときは、「アプリの権限」から「${common.ja.appName}」を選び、「歩数」をオンにします。`,
     ],
     button: '読み取りを許可する',
   },
@@ -116,7 +118,7 @@ export const ja: typeof en = {
     message:
       '読み取りが許可されていないか、iPhoneが歩数を記録していません。どちらなのかは、アプリからはわかりません。',
     steps: [
-      '「ヘルスケア」で右上の丸い写真を押し、「アプリ」から「まちウォーク」を選んで、「歩数」をオンにします。',
+      `「ヘルスケア」で右上の丸い写真を押し、「アプリ」から「${common.ja.appName}」を選んで、「歩数」をオンにします。`,
       'iPhoneの「設定」で「プライバシーとセキュリティ」の「モーションとフィットネス」を開き、「フィットネス・トラッキング」をオンにします。',
     ],
     button: 'ヘルスケアを開く',
@@ -125,7 +127,7 @@ export const ja: typeof en = {
     title: '歩数が少ないと感じたら',
     carry:
       '端末を持ち歩いている間だけ数えます。省電力モードでは、歩数計が止まることがあります。',
-    watch: '腕時計の歩数は、腕時計のアプリが同期したあとに届きます。',
+    watch: 'スマートウォッチの歩数は、その専用アプリが同期したあとに届きます。',
     late: '同期のたびに直近{{days}}日分を読み直すので、遅れて届いた歩数も反映されます。',
   },
 };

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {cumulativeSavings, goalStreak} from '@village-walk/core';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {RefreshControl, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {CheersReceived} from '../components/CheersReceived';
 import {StatCards} from '../components/figures/StatCards';
@@ -11,15 +11,17 @@ import {HealthBanner} from '../components/home/HealthBanner';
 import {MonthGrid} from '../components/home/MonthGrid';
 import {NextEvent} from '../components/home/NextEvent';
 import {StaffNotices} from '../components/home/StaffNotices';
-import {SyncCard} from '../components/home/SyncCard';
+import {SyncCard} from '../components/SyncCard';
 import {IconButton} from '../components/IconButton';
 import {Screen} from '../components/Screen';
+import {SyncLine} from '../components/SyncLine';
 import {useTask} from '../hooks/useTask';
 import {useTodayFigures} from '../hooks/useTodayFigures';
 import {useFormat} from '../locales/format';
 import {useUser} from '../stores/account';
 import {useFigureBasis, useSteps} from '../stores/history';
 import {useSettings} from '../stores/settings';
+import {useSync} from '../stores/sync';
 import {useToday} from '../stores/today';
 import {sync} from '../tasks/sync';
 import {colors, space} from '../theme';
@@ -35,6 +37,7 @@ export function Home() {
   const {savingsRates} = useFigureBasis();
   const showsNextEvent = useSettings(settings => settings.notificationsOn);
   const refresh = useTask(sync);
+  const syncFailed = useSync(({failure}) => failure !== null);
   const totalSavings = useMemo(
     () => cumulativeSavings(stepsByDay, savingsRates),
     [stepsByDay, savingsRates],
@@ -69,6 +72,11 @@ export function Home() {
         {t('home.stepsOn', {day: format.day(today)})}
       </Text>
       <GoalRing steps={figures.steps} />
+      {syncFailed && (
+        <View style={styles.centred}>
+          <SyncLine state="pending" text={t('home.sync.notYet')} />
+        </View>
+      )}
       <CheersReceived />
       <StaffNotices />
       <StatCards
@@ -112,6 +120,7 @@ export function Home() {
 }
 
 const styles = StyleSheet.create({
+  centred: {alignItems: 'center'},
   date: {
     marginVertical: -space.sm,
     textAlign: 'center',

@@ -99,16 +99,9 @@ export function Rankings() {
             (controlsHeight.current = nativeEvent.layout.height)
           }>
           <Notice tone="error" message={share.error} />
-          <ListChooser
-            list={list}
-            shownFrom={snapshot?.periodStart}
-            onChange={setList}
-          />
-          {time && (
-            <Text style={[styles.note, styles.underPager]}>
-              {t('rankings.calculated', {time})}
-              {ranksTeams(list.scope) && `\n${t('rankings.averaged')}`}
-            </Text>
+          <ListChooser list={list} shown={snapshot} onChange={setList} />
+          {ranksTeams(list.scope) && (
+            <Text style={styles.note}>{t('rankings.averaged')}</Text>
           )}
           <CacheNotice
             error={ranking.error}
@@ -133,7 +126,6 @@ export function Rankings() {
 }
 
 const styles = StyleSheet.create({
-  controls: {gap: space.sm},
+  controls: {gap: space.xs},
   note: {textAlign: 'center', color: colors.secondaryText},
-  underPager: {marginTop: -space.sm},
 });

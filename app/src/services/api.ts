@@ -26,9 +26,13 @@ export class ApiError extends Error {
   }
 }
 
+export const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.kind === 'refused';
+
 interface Credentials {
   token: string;
-  onRevoked: () => Promise<void>;
+  /** Takes the code of a 401. */
+  onRejected: (code: string) => unknown;
 }
 
 let credentials: Credentials | null = null;
@@ -40,7 +44,12 @@ export function setCredentials(next: Credentials | null): void {
 /** Compare it across an `await` to learn whether the account has changed. */
 export const getCredentials = (): Credentials | null => credentials;
 
-async function exchange(method: Method, path: string, body?: unknown) {
+async function exchange(
+  method: Method,
+  path: string,
+  body: unknown,
+  token?: string,
+) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
@@ -48,7 +57,7 @@ async function exchange(method: Method, path: string, body?: unknown) {
       method,
       headers: {
         'Accept-Language': i18next.language,
-        ...(credentials && {Authorization: `Bearer ${credentials.token}`}),
+        ...(token && {Authorization: `Bearer ${token}`}),
         ...(body !== undefined && {'Content-Type': 'application/json'}),
       },
       body: JSON.stringify(body),
@@ -79,9 +88,10 @@ export async function callApi<Reply>(
   path: string,
   replySchema: z.ZodType<Reply>,
   body?: unknown,
+  token = credentials?.token,
 ): Promise<Reply> {
   const sentWith = credentials;
-  const {status, json} = await exchange(method, path, body);
+  const {status, json} = await exchange(method, path, body, token);
   if (sentWith && sentWith !== credentials) {
     // The reply belongs to an account that has left this phone.
     throw new ApiError('unreachable');
@@ -91,8 +101,8 @@ export async function callApi<Reply>(
     return reply.data;
   }
   const error = toError(status, json);
-  if (status === 401 && error.kind === 'refused') {
-    await sentWith?.onRevoked();
+  if (status === 401 && error.refusal) {
+    await sentWith?.onRejected(error.refusal.code);
   }
   throw error;
 }

@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {create} from 'zustand';
 import {createPersistedStore} from './persisted';
 
-export type SignedOutReason = 'revoked' | 'deleted';
+export type SignedOutReason = 'revoked' | 'deleted' | 'unknown';
 
 interface Account {
   /**

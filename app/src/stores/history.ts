@@ -15,7 +15,7 @@ import {type Ledger, useRecords} from './records';
 import {useToday} from './today';
 import {useTown} from './town';
 
-export type SyncState = 'empty' | 'synced' | 'pending' | 'refused';
+type SyncState = 'empty' | 'synced' | 'pending' | 'refused';
 
 const countSteps = memoizeOne(
   (months: Ledger['months'], ...overlays: Record<Day, {steps: number}>[]) => {

@@ -32,10 +32,11 @@ const serverMonth = (ledger: Ledger, date: Day) => {
   return ledger.months[monthOf(date)]!;
 };
 
+export const sentSteps = (ledger: Ledger, date: Day): number =>
+  ledger.months[monthOf(date)]?.steps[date] ?? 0;
+
 const highestSteps = (ledger: Ledger, date: Day): number =>
-  ledger.unsentSteps[date]?.steps ??
-  ledger.months[monthOf(date)]?.steps[date] ??
-  0;
+  ledger.unsentSteps[date]?.steps ?? sentSteps(ledger, date);
 
 const newestWeightEdit = (ledger: Ledger, date: Day): WeightEdit | undefined =>
   ledger.unsentWeights[date] ?? ledger.months[monthOf(date)]?.weights[date];
@@ -52,14 +53,19 @@ function setOrRemove<Value>(
   }
 }
 
-/** A count only ever rises, and keeps the span that it was taken from. */
+/** A count only rises, unless it was refused, and keeps the span that it came from. */
 export function addReading(
   ledger: Ledger,
   date: Day,
   steps: number,
   span: Ledger['spans'][Day],
 ): void {
-  if (steps > highestSteps(ledger, date)) {
+  const unsent = ledger.unsentSteps[date];
+  const replacesRefused =
+    unsent?.refusal !== undefined &&
+    steps !== unsent.steps &&
+    steps > sentSteps(ledger, date);
+  if (replacesRefused || steps > highestSteps(ledger, date)) {
     ledger.unsentSteps[date] = {steps};
     ledger.spans[date] = span;
   }

@@ -28,7 +28,7 @@ const keyOf = ({scope, period, previous}: RankingList) =>
   [scope, period, previous].join('/');
 
 /** The walker's group or area, where the list depends on it. */
-export const membershipIn = (scope: RankingScope, {groupId, areaId}: User) =>
+const membershipIn = (scope: RankingScope, {groupId, areaId}: User) =>
   ({
     'individual-all': null,
     'individual-group': groupId,

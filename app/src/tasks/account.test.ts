@@ -49,6 +49,7 @@ describe('signing up', () => {
     await phone.app.signUp({...PROFILE, heightCm: 155, weightKg: 50});
     expect(phone.app.getUser().heightCm).toBe(155);
     expect(phone.day(TODAY).weightKg).toBe(50);
+    expect(await walkers()).toMatchObject([{heightCm: 155}]);
   });
 
   it('resumes when the first download fails', async () => {
@@ -71,6 +72,51 @@ describe('signing up', () => {
 
 describe('a signed-in phone', () => {
   beforeEach(() => phone.signUp({weightKg: 65.4}));
+
+  it('erases nothing for a server that never knew it, and returns once it does', async () => {
+    const [{tokenHash}] = await walkers();
+    const setTokenHash = hash =>
+      world.town.db.updateTable('walkers').set({tokenHash: hash}).execute();
+    await setTokenHash('of another town');
+    await phone.app.saveWeight(TODAY, 70);
+    await phone.idle();
+    expect(phaseOf(phone)).toEqual({
+      phase: 'signedOut',
+      signedOutReason: 'unknown',
+    });
+
+    await setTokenHash(tokenHash);
+    await phone.start();
+    expect(phaseOf(phone).phase).toBe('signedIn');
+    expect(await phone.serverRecords()).toMatchObject([
+      {steps: 5000, weightKg: 70},
+    ]);
+  });
+
+  it('gives an unknown account’s data to no new one', async () => {
+    await world.town.db.deleteFrom('walkers').execute();
+    await phone.app.saveWeight(TODAY, 70);
+    await phone.idle();
+    await phone.app.signUp(PROFILE);
+    expect(await phone.serverRecords()).toMatchObject([
+      {steps: 5000, weightKg: null},
+    ]);
+  });
+
+  it.each([0, 3])(
+    'issues no code unasked when the read stops after %i days',
+    async quota => {
+      const android = world.addPhone('android');
+      android.health.walk(5000, NOON);
+      await android.signUp();
+      await android.idle();
+      android.health.quota = quota;
+      expect(await android.app.issueTransferCode(PIN)).toBeNull();
+      expect(
+        await android.app.issueTransferCode(PIN, {leaveUnreadDays: true}),
+      ).toHaveProperty('code');
+    },
+  );
 
   it('keeps profile and group changes for an offline start', async () => {
     await world.town.db

@@ -1,53 +1,16 @@
 import {
   type GroupPreview,
   groupPreviewSchema,
-  localDay,
-  sessionSchema,
-  type SignUp,
   type TransferCode,
   transferCodeSchema,
-  type TransferRedeem,
   type UserChanges,
   userSchema,
 } from '@village-walk/core';
-import {v4 as uuid} from 'uuid';
-import {callApi, getCredentials} from '../services/api';
-import {sessionToken} from '../services/token';
-import {findUser, setUser, useAccount} from '../stores/account';
-import {saveStores} from '../stores/persisted';
-import {useSignInAttempt} from '../stores/signInAttempt';
-import {requestHealthAccess} from './healthAccess';
-import {closeSession, openSession} from './session';
-import {sync, syncOrThrow} from './sync';
-
-async function signIn(path: string, body: object) {
-  const requestId = useSignInAttempt.getState().requestId ?? uuid();
-  useSignInAttempt.setState({requestId});
-  await saveStores();
-  const {token} = await callApi('POST', path, sessionSchema, {
-    ...body,
-    requestId,
-  });
-  await sessionToken.save(token);
-  useSignInAttempt.setState({requestId: null});
-  openSession(token);
-  await sync();
-  // The account exists even if its first download failed.
-  if (getCredentials() && !findUser()) {
-    useAccount.setState({phase: 'resuming'});
-  }
-}
-
-export const signUp = (
-  form: Omit<SignUp, 'today' | 'requestId'>,
-): Promise<void> => signIn('/users', {...form, today: localDay(Date.now())});
-
-export async function restoreAccount(
-  form: Omit<TransferRedeem, 'requestId'>,
-): Promise<void> {
-  await signIn('/transfer/redeem', form);
-  await requestHealthAccess();
-}
+import {callApi} from '../services/api';
+import {setUser} from '../stores/account';
+import {useSync} from '../stores/sync';
+import {closeSession} from './session';
+import {syncOrThrow} from './sync';
 
 export const updateProfile = (changes: UserChanges): Promise<void> =>
   callApi('PATCH', '/users/me', userSchema, changes).then(setUser);
@@ -61,8 +24,15 @@ export const joinGroup = (code: string): Promise<void> =>
 export const leaveGroup = (): Promise<void> =>
   callApi('POST', '/groups/leave', userSchema, {}).then(setUser);
 
-export async function issueTransferCode(pin: string): Promise<TransferCode> {
+/** Null while the health store holds days that it would not give up. */
+export async function issueTransferCode(
+  pin: string,
+  {leaveUnreadDays = false} = {},
+): Promise<TransferCode | null> {
   await syncOrThrow();
+  if (useSync.getState().health === 'readFailed' && !leaveUnreadDays) {
+    return null;
+  }
   return callApi('POST', '/transfer/issue', transferCodeSchema, {pin});
 }
 

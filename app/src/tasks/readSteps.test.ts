@@ -212,6 +212,14 @@ describe.each(PLATFORMS)('on %s', os => {
       await expectSteps(ALL);
     });
 
+    it('covers days that their source fills in after an empty read', async () => {
+      const notYetWritten = phone.health.samples.splice(0);
+      await syncAt('2027-06-01T12:00+09:00');
+      phone.health.samples.push(...notYetWritten);
+      await phone.app.sync();
+      await expectSteps(ALL);
+    });
+
     it('skips no day after a sync with the clock set ahead', async () => {
       const notYetWalked = phone.health.samples.splice(1);
       world.setTime(NOON, 365 * DAY);

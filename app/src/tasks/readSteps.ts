@@ -1,4 +1,4 @@
-import {capSteps} from '@village-walk/core';
+import {capSteps, SYNC_WINDOW_DAYS} from '@village-walk/core';
 import {health} from '../services/health';
 import {addReading} from '../stores/ledger';
 import {changeRecords, useRecords} from '../stores/records';
@@ -21,6 +21,9 @@ export async function readSteps(now: number): Promise<boolean> {
       addReading(ledger, date, capSteps(steps), span);
     }
   });
-  useSync.setState({health: access});
-  return complete || access === 'noSource';
+  // Older days may be beyond what the store allows, and are asked for again.
+  const stoppedInWindow =
+    access === 'ready' && !complete && days.length < SYNC_WINDOW_DAYS;
+  useSync.setState({health: stoppedInWindow ? 'readFailed' : access});
+  return complete;
 }

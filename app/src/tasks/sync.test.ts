@@ -115,6 +115,16 @@ describe('an upload', () => {
     expect(phone.day(TODAY)).toMatchObject({steps: 5002, syncState: 'synced'});
   });
 
+  it('gives way to a lower count once it is refused', async () => {
+    phone.health.walk(3000, NOON + 60_000);
+    onUpload(() => refusal(422));
+    await phone.app.sync();
+    repairNetwork();
+    phone.health.samples.pop();
+    await phone.app.sync();
+    expect(phone.day(TODAY)).toMatchObject({steps: 5001, syncState: 'synced'});
+  });
+
   it('is not held back by a day that the server refuses', async () => {
     world.setTime(NOON, 3 * DAY);
     phone.health.walk(40, NOON + 3 * DAY);

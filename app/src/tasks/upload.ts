@@ -6,17 +6,13 @@ import {
   MAX_BATCH_RECORDS,
   toTimestamp,
 } from '@village-walk/core';
-import {ApiError, callApi} from '../services/api';
+import {callApi, isRefusal} from '../services/api';
 import {mergeServerDays, pendingIn} from '../stores/ledger';
 import {changeRecords, useRecords, type WeightEdit} from '../stores/records';
 
 /** Any other failure stops the run, and leaves the rest pending. */
 function messageIfRefused(error: unknown): string {
-  if (
-    error instanceof ApiError &&
-    error.kind === 'refused' &&
-    useRecords.getState().ownerId
-  ) {
+  if (isRefusal(error) && useRecords.getState().ownerId) {
     return error.message;
   }
   throw error;

@@ -24,6 +24,7 @@ const loadTasksAndStores = () => ({
   ...require('../stores/town'),
   ...require('../tasks/account'),
   ...require('../tasks/healthAccess'),
+  ...require('../tasks/signIn'),
   ...require('../tasks/startUp'),
   ...require('../tasks/sync'),
   ...require('../tasks/syncTriggers'),

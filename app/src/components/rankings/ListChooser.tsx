@@ -1,5 +1,11 @@
-import {type Day, PERIODS, periodStart, ranksTeams} from '@village-walk/core';
+import {
+  PERIODS,
+  periodStart,
+  type RankingSnapshot,
+  ranksTeams,
+} from '@village-walk/core';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../locales/format';
 import type {RankingList} from '../../stores/rankings';
 import {useToday} from '../../stores/today';
 import {Pager} from '../Pager';
@@ -15,18 +21,22 @@ const CIRCLES = [
 
 interface Props {
   list: RankingList;
-  /** The first day of the result in view, which offline may be an old one. */
-  shownFrom: Day | undefined;
+  /** The result in view, which offline may be an old one. */
+  shown: RankingSnapshot | undefined;
   onChange: (list: RankingList) => void;
 }
 
-export function ListChooser({list, shownFrom, onChange}: Props) {
+export function ListChooser({list, shown, onChange}: Props) {
   const {t} = useTranslation();
+  const format = useFormat();
   const {dates} = useRankingWording();
   const chosenFrom = periodStart(
     list.period,
     useToday(),
     list.previous ? -1 : 0,
+  );
+  const shownDates = dates(
+    shown ?? {period: list.period, periodStart: chosenFrom},
   );
   return (
     <>
@@ -65,10 +75,15 @@ export function ListChooser({list, shownFrom, onChange}: Props) {
         onChange={period => onChange({...list, period, previous: false})}
       />
       <Pager
-        title={dates({
-          period: list.period,
-          periodStart: shownFrom ?? chosenFrom,
-        })}
+        title={
+          list.previous
+            ? `${t(`rankings.previous.${list.period}`)}\n${shownDates}`
+            : shownDates
+        }
+        subtitle={
+          shown &&
+          t('rankings.calculated', {time: format.moment(shown.computedAt)})
+        }
         previousLabel={t(`rankings.previous.${list.period}`)}
         nextLabel={t('rankings.current')}
         isFirst={list.previous}

@@ -1,9 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {MIN_RANKED_GROUP_MEMBERS, type User} from '@village-walk/core';
+import {
+  listDays,
+  MIN_RANKED_GROUP_MEMBERS,
+  periodEnd,
+  periodStart,
+  type User,
+} from '@village-walk/core';
 import {useTranslation} from 'react-i18next';
 import {useTask} from '../../hooks/useTask';
 import {useUser} from '../../stores/account';
+import {sentSteps} from '../../stores/ledger';
 import type {RankingList} from '../../stores/rankings';
+import {useRecords} from '../../stores/records';
+import {useToday} from '../../stores/today';
 import {shareInvitation} from '../../tasks/share';
 import {syncOrThrow} from '../../tasks/sync';
 import {EmptyState} from '../EmptyState';
@@ -15,6 +24,7 @@ const ICONS = {
   outside: 'home-city',
   smallGroup: 'account-plus',
   excluded: 'information',
+  awaited: 'timer-sand',
   noSteps: 'walk',
   noPastSteps: 'history',
 } as const;
@@ -22,6 +32,7 @@ const ICONS = {
 function findCause(
   {scope, previous}: RankingList,
   {group, areaId, excludedFromRankings}: User,
+  hasSentSteps: boolean,
 ): keyof typeof ICONS {
   if (scope.endsWith('group') && !group) {
     return 'noGroup';
@@ -39,6 +50,9 @@ function findCause(
   if (excludedFromRankings) {
     return 'excluded';
   }
+  if (hasSentSteps) {
+    return 'awaited';
+  }
   return previous ? 'noPastSteps' : 'noSteps';
 }
 
@@ -53,12 +67,19 @@ export function Unranked({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const cause = findCause(list, user);
+  const first = periodStart(list.period, useToday(), list.previous ? -1 : 0);
+  const hasSentSteps = useRecords(ledger =>
+    listDays(first, periodEnd(list.period, first)).some(
+      day => sentSteps(ledger, day) > 0,
+    ),
+  );
+  const cause = findCause(list, user, hasSentSteps);
   const remedies = {
     noGroup: () => navigation.navigate('Group'),
     outside: () => navigation.navigate('EditProfile'),
     smallGroup: () => user.group && shareInvitation(user.group),
     excluded: () => navigation.navigate('Settings'),
+    awaited: syncOrThrow,
     noSteps: syncOrThrow,
     noPastSteps: syncOrThrow,
   };

@@ -28,7 +28,7 @@ export function useRankingWording() {
       month: format.month(periodStart),
     }[period]);
   const place = ({scope, total}: RankingSnapshot, {rank}: RankingEntry) =>
-    t(ranksTeams(scope) ? 'rankings.own.teamPlace' : 'rankings.own.place', {
+    t(`rankings.own.place.${kindOf(scope)}`, {
       rank: format.number(rank),
       total: format.number(total),
     });
@@ -55,7 +55,9 @@ export function useRankingWording() {
         app: t('common.appName'),
         dates: dates(snapshot),
         place: place(snapshot, me),
-        steps: format.steps(me.steps),
+        steps: ranksTeams(snapshot.scope)
+          ? t('rankings.share.average', {steps: format.steps(me.steps)})
+          : format.steps(me.steps),
       }),
   };
 }

@@ -8,7 +8,7 @@ import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {CODE_INPUT, TextField} from '../../components/TextField';
 import {useForm} from '../../hooks/useForm';
-import {restoreAccount} from '../../tasks/account';
+import {restoreAccount} from '../../tasks/signIn';
 
 export function Restore() {
   const {t} = useTranslation();

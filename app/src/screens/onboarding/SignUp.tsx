@@ -8,7 +8,7 @@ import {Screen} from '../../components/Screen';
 import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../navigation/routes';
 import {ApiError} from '../../services/api';
-import {signUp} from '../../tasks/account';
+import {signUp} from '../../tasks/signIn';
 import {requestHealthAccess} from '../../tasks/healthAccess';
 import {PageButtons} from './PageButtons';
 import {PageHeading} from './PageHeading';

@@ -11,6 +11,7 @@ import {useLanguage} from '../../hooks/useLanguage';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAccount} from '../../stores/account';
 import {useSettings} from '../../stores/settings';
+import {startUp} from '../../tasks/startUp';
 import {colors, HEADING_MAX_SCALE, space} from '../../theme';
 import {TownScene} from './TownScene';
 
@@ -24,8 +25,11 @@ export function Welcome({navigation}: ScreenProps<'Welcome'>) {
       {reason && (
         <Notice
           tone={reason === 'deleted' ? 'success' : 'warning'}
-          message={t(`onboarding.signedOut.${reason}`)}
-        />
+          message={t(`onboarding.signedOut.${reason}`)}>
+          {reason === 'unknown' && (
+            <PillButton label={t('common.retry')} onPress={startUp} />
+          )}
+        </Notice>
       )}
       <View style={styles.hero}>
         <TownScene />

@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 import {Card} from '../../components/Card';
 import {CodeDisplay} from '../../components/CodeDisplay';
+import {SyncCard} from '../../components/SyncCard';
 import {IconDisc} from '../../components/IconDisc';
 import {Notice} from '../../components/Notice';
 import {PillButton} from '../../components/PillButton';
@@ -26,9 +27,12 @@ export function Transfer() {
   const {t} = useTranslation();
   const format = useFormat();
   const [issued, setIssued] = useState<TransferCode & {pin: string}>();
-  const form = useForm(transferIssueSchema, {pin: ''}, async ({pin}) =>
-    setIssued({...(await issueTransferCode(pin)), pin}),
-  );
+  const [hasUnreadDays, setHasUnreadDays] = useState(false);
+  const form = useForm(transferIssueSchema, {pin: ''}, async ({pin}) => {
+    const code = await issueTransferCode(pin, {leaveUnreadDays: hasUnreadDays});
+    setHasUnreadDays(code === null);
+    setIssued(code ? {...code, pin} : undefined);
+  });
 
   if (issued) {
     return (
@@ -50,6 +54,7 @@ export function Transfer() {
             texts={t('settings.transfer.steps', {returnObjects: true})}
           />
         </Card>
+        <SyncCard />
         <Notice tone="warning" message={t('settings.transfer.keepSecret')} />
       </Screen>
     );
@@ -68,8 +73,15 @@ export function Transfer() {
         />
       </Card>
       <Notice tone="error" message={form.failure} />
+      {hasUnreadDays && (
+        <Notice tone="error" message={t('settings.transfer.unreadDays')} />
+      )}
       <PillButton
-        label={t('settings.transfer.issue')}
+        label={t(
+          hasUnreadDays
+            ? 'settings.transfer.issueAnyway'
+            : 'settings.transfer.issue',
+        )}
         busy={form.isSubmitting}
         onPress={form.submitForm}
       />

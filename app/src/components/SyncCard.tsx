@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
-import {describeFailure} from '../../locales/failure';
-import {useFormat} from '../../locales/format';
-import {ApiError} from '../../services/api';
-import {useBacklog} from '../../stores/history';
-import {useLastSync, useSync} from '../../stores/sync';
-import {sync} from '../../tasks/sync';
-import {colors, space} from '../../theme';
-import {Card} from '../Card';
-import {PillButton} from '../PillButton';
-import {SyncLine} from '../SyncLine';
+import {describeFailure} from '../locales/failure';
+import {useFormat} from '../locales/format';
+import {ApiError} from '../services/api';
+import {useBacklog} from '../stores/history';
+import {useLastSync, useSync} from '../stores/sync';
+import {sync} from '../tasks/sync';
+import {colors, space} from '../theme';
+import {Card} from './Card';
+import {PillButton} from './PillButton';
+import {SyncLine} from './SyncLine';
 
 /** Records marks every refused day; Home has room for the latest few. */
 const REFUSALS_SHOWN = 3;

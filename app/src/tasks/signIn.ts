@@ -1,0 +1,73 @@
+import {
+  localDay,
+  sessionSchema,
+  type SignUp,
+  type TransferRedeem,
+  userSchema,
+} from '@village-walk/core';
+import {v4 as uuid} from 'uuid';
+import {shallow} from 'zustand/shallow';
+import {callApi, getCredentials, isRefusal} from '../services/api';
+import {sessionToken} from '../services/token';
+import {findUser, useAccount} from '../stores/account';
+import {eraseStores, saveStores} from '../stores/persisted';
+import {useSignInAttempt} from '../stores/signInAttempt';
+import {requestHealthAccess} from './healthAccess';
+import {openSession} from './session';
+import {sync} from './sync';
+
+async function requestToken(path: string, body: object) {
+  const requestId = useSignInAttempt.getState().requestId ?? uuid();
+  useSignInAttempt.setState({requestId});
+  await saveStores();
+  const session = await callApi('POST', path, sessionSchema, {
+    ...body,
+    requestId,
+  });
+  return session.token;
+}
+
+async function signIn(path: string, body: object) {
+  const token = await requestToken(path, body);
+  await sessionToken.save(token);
+  useSignInAttempt.setState({}, true);
+  if (findUser()) {
+    await eraseStores();
+  }
+  openSession(token);
+  await sync();
+  // The account exists even if its first download failed.
+  if (getCredentials() && !findUser()) {
+    useAccount.setState({phase: 'resuming'});
+  }
+}
+
+/** Deletes any account that this form made, though its reply never came. */
+async function withdrawSignUp(form: object) {
+  try {
+    const token = await requestToken('/users', form);
+    await callApi('DELETE', '/users/me', userSchema, undefined, token);
+  } catch (error) {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+  }
+}
+
+export async function signUp(
+  form: Omit<SignUp, 'today' | 'requestId'>,
+): Promise<void> {
+  const earlier = useSignInAttempt.getState().form;
+  if (earlier && !shallow<object>(earlier, form)) {
+    await withdrawSignUp(earlier);
+  }
+  useSignInAttempt.setState({form});
+  await signIn('/users', {...form, today: localDay(Date.now())});
+}
+
+export async function restoreAccount(
+  form: Omit<TransferRedeem, 'requestId'>,
+): Promise<void> {
+  await signIn('/transfer/redeem', form);
+  await requestHealthAccess();
+}
