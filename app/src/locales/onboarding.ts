@@ -134,7 +134,7 @@ export const ja: typeof en = {
   },
   sharing: {
     title: '登録の前にご確認ください',
-    why: '入力した内容は、まだ送信されていません。',
+    why: '入力内容はまだ送信されていません。',
   },
   health: {
     title: '歩数の読み取りについて',

@@ -14,7 +14,7 @@ export const en = {
   walked: '{{walked}} of {{total}}',
   complete: 'You walked all of Japan!',
   congratulation:
-    'Congratulations on finishing lap {{lap}}: all {{stops}} prefectures and {{distance}}.',
+    'Lap {{lap}} is complete.\n{{stops}} prefectures, {{distance}}.',
   startLap: 'Start lap {{lap}}',
   photo: 'Scenery of {{name}}',
   credit: 'Photo: {{author}} (resized)',

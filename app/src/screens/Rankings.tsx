@@ -126,6 +126,6 @@ export function Rankings() {
 }
 
 const styles = StyleSheet.create({
-  controls: {gap: space.xs},
+  controls: {gap: space.sm},
   note: {textAlign: 'center', color: colors.secondaryText},
 });
