@@ -9,8 +9,10 @@ export function postgresDialect(url: string): Dialect {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
-    // Every query here is short, so compiling one costs more than running it.
-    onConnect: client => client.query('set jit = off'),
+    // Every query here is short, so compiling it or starting parallel workers
+    // costs more than running it.
+    onConnect: client =>
+      client.query('set jit = off; set max_parallel_workers_per_gather = 0'),
   });
   // A dropped connection fails its own query; unheard, it would end the process.
   const ignore = () => {};

@@ -46,17 +46,23 @@ export function splitBoard(
   listOf: readonly number[],
   listCount: number,
 ): Board {
-  const listed = overall.filter(entrant => listOf[entrant] !== NONE);
   const bounds = new Int32Array(listCount + 1);
-  listed.forEach(entrant => bounds[listOf[entrant]! + 1]!++);
+  for (let entrant = 0; entrant < steps.length; entrant++) {
+    if (steps[entrant]! > 0 && listOf[entrant] !== NONE) {
+      bounds[listOf[entrant]! + 1]!++;
+    }
+  }
   for (let list = 1; list <= listCount; list++) {
     bounds[list]! += bounds[list - 1]!;
   }
-  const order = new Int32Array(listed.length);
+  const order = new Int32Array(bounds[listCount]!);
   const nextFree = bounds.slice();
-  listed.forEach(entrant => {
-    order[nextFree[listOf[entrant]!]!++] = entrant;
-  });
+  for (const entrant of overall) {
+    const list = listOf[entrant]!;
+    if (list !== NONE) {
+      order[nextFree[list]!++] = entrant;
+    }
+  }
   return {steps, order, bounds};
 }
 

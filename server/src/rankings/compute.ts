@@ -45,16 +45,21 @@ function rankTeams(steps: Int32Array, teams: Teams, minMembers: number): Board {
   return {...rankAll(averages), membersCounted};
 }
 
-function rankScopes(steps: Int32Array, groups: Teams, areas: Teams) {
-  const overall = rankAll(steps);
+/** Requests are let in before each board. */
+const inTurn = (rank: () => Board) => setImmediate().then(rank);
+
+async function rankScopes(steps: Int32Array, groups: Teams, areas: Teams) {
+  const overall = await inTurn(() => rankAll(steps));
   const within = ({ofWalker, numberOf}: Teams) =>
-    splitBoard(overall, ofWalker, numberOf.size);
+    inTurn(() => splitBoard(overall, ofWalker, numberOf.size));
   return {
     'individual-all': overall,
-    'individual-group': within(groups),
-    'individual-area': within(areas),
-    group: rankTeams(steps, groups, MIN_RANKED_GROUP_MEMBERS),
-    area: rankTeams(steps, areas, 1),
+    'individual-group': await within(groups),
+    'individual-area': await within(areas),
+    group: await inTurn(() =>
+      rankTeams(steps, groups, MIN_RANKED_GROUP_MEMBERS),
+    ),
+    area: await inTurn(() => rankTeams(steps, areas, 1)),
   };
 }
 
@@ -70,9 +75,8 @@ export async function computeRankings(
   const {walkerIds, groups, areas, totals} = await tally(db, spans, signal);
   const periods = [];
   for (const {span, steps} of totals) {
-    const boards = rankScopes(new Int32Array(steps), groups, areas);
+    const boards = await rankScopes(new Int32Array(steps), groups, areas);
     periods.push({...span, boards});
-    await setImmediate();
   }
   return {
     computedAt,
